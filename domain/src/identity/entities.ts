@@ -1,0 +1,45 @@
+import * as z from 'zod';
+import { keysOf } from '../core/collections';
+import { currencyDigits } from '../core/format';
+import { code, date, email, id, instant, name, note, percent } from '../core/schemas';
+import { languages, msg } from '../core/text';
+
+export const currency = z.enum(keysOf(currencyDigits));
+
+export const company = z.object({
+  id,
+  name,
+  currency,
+  timeZone: code,
+  taxCode: code.nullable(),
+  address: note.nullable(),
+  defaultVatRate: percent.nullable(),
+  /** Nothing posts on or before this date. */
+  lockDate: date.nullable(),
+  createdAt: instant,
+});
+export type Company = z.infer<typeof company>;
+
+export const userLabel = msg('Nhân viên', 'Person');
+
+export const user = z.object({
+  id,
+  companyId: id,
+  email,
+  fullName: name,
+  roleId: id,
+  siteId: id.nullable(),
+  managerId: id.nullable(),
+  language: z.enum(languages),
+  active: z.boolean(),
+});
+export type User = z.infer<typeof user>;
+
+export const userDraft = z.object({
+  email,
+  fullName: name,
+  roleId: id,
+  siteId: id.nullish(),
+  managerId: id.nullish(),
+  active: z.boolean().optional(),
+});

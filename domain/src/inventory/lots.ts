@@ -1,0 +1,35 @@
+import Big from 'big.js';
+import { sumDecimals } from '../core/numbers';
+
+interface Lot {
+  expiry: string | null;
+  qty: string;
+}
+
+/** A lot is good through its expiry date. */
+export const isExpired = (lot: Pick<Lot, 'expiry'>, today: string): boolean =>
+  lot.expiry !== null && lot.expiry < today;
+
+/** The lots that may be issued, first expiry first and undated ones last. */
+export const usableLots = <L extends Lot>(lots: readonly L[], today: string): L[] =>
+  byFirstExpiry(lots.filter((lot) => !isExpired(lot, today)));
+
+export const byFirstExpiry = <L extends Lot>(lots: readonly L[]): L[] =>
+  lots.filter((lot) => Big(lot.qty).gt(0)).sort((a, b) => (a.expiry ?? '9999').localeCompare(b.expiry ?? '9999'));
+
+/** On hand, less expired, less what confirmed orders wait for. Backorders make it negative. */
+export const availableOf = (lots: readonly Lot[], reserved: Big.BigSource, today: string): Big =>
+  sumDecimals(lots.filter((lot) => !isExpired(lot, today)).map((lot) => lot.qty)).minus(reserved);
+
+/** Takes a quantity from the lots in their order, or as much of it as they hold. */
+export function takeFrom<L extends Lot>(lots: readonly L[], quantity: Big.BigSource): { lot: L; qty: Big }[] {
+  const taken = [];
+  let left = Big(quantity);
+  for (const lot of lots) {
+    if (left.eq(0)) break;
+    const qty = left.lt(lot.qty) ? left : Big(lot.qty);
+    taken.push({ lot, qty });
+    left = left.minus(qty);
+  }
+  return taken;
+}

@@ -1,0 +1,110 @@
+import * as z from 'zod';
+import { keysOf } from '../core/collections';
+import { reveals } from '../core/fields';
+import {
+  balance,
+  code,
+  date,
+  figure,
+  happenedAt,
+  id,
+  instant,
+  name,
+  note,
+  positiveQuantity,
+  unitCost,
+} from '../core/schemas';
+import { msg, type Text } from '../core/text';
+import type { StandardAccount } from '../ledger/accounts';
+import { itemFields } from './items';
+
+export const warehouse = z.object({ id, name });
+export const warehouseDraft = z.object({ name });
+
+export const locationLabel = msg('Vị trí', 'Location');
+export const location = z.object({ id, warehouseId: id, warehouseName: name, code });
+export const locationDraft = z.object({ warehouseId: id, code });
+
+export const moveTypeLabels = {
+  receipt: msg('Nhập kho', 'Receipt'),
+  issue: msg('Xuất kho', 'Issue'),
+  count_adjust: msg('Kiểm kê', 'Count'),
+  transfer: msg('Chuyển kho', 'Transfer'),
+};
+export type MoveType = keyof typeof moveTypeLabels;
+
+/** Why a voucher moves stock, and the account that takes the other side of its value. */
+export const purposes = {
+  purchase: { type: 'receipt', account: 'unbilled', label: msg('Mua hàng', 'Purchase') },
+  opening: { type: 'receipt', account: 'equity', label: msg('Tồn đầu kỳ', 'Opening stock') },
+  customerReturn: { type: 'receipt', account: 'cogs', label: msg('Khách trả hàng', 'Customer return') },
+  output: { type: 'receipt', account: 'wip', label: msg('Nhập thành phẩm', 'Production output') },
+  leftovers: { type: 'receipt', account: 'wip', label: msg('Trả vật tư thừa', 'Leftover materials') },
+  ownUse: { type: 'issue', account: 'opex', label: msg('Dùng nội bộ', 'Own use') },
+  writeOff: { type: 'issue', account: 'cogs', label: msg('Xuất hủy', 'Write-off') },
+  sale: { type: 'issue', account: 'cogs', label: msg('Giao hàng', 'Delivery') },
+  materials: { type: 'issue', account: 'wip', label: msg('Xuất cho sản xuất', 'Materials to production') },
+  count: { type: 'count_adjust', account: 'cogs', label: moveTypeLabels.count_adjust },
+  transfer: { type: 'transfer', account: 'stock', label: moveTypeLabels.transfer },
+} satisfies Record<string, { type: MoveType; account: StandardAccount; label: Text }>;
+export type Purpose = keyof typeof purposes;
+
+export const stockLot = z.object({
+  id,
+  itemId: id,
+  locationId: id,
+  locationCode: code,
+  warehouseId: id,
+  warehouseName: name,
+  lotNo: code.nullable(),
+  expiry: date.nullable(),
+  serialNo: code.nullable(),
+  qty: figure,
+});
+export type StockLot = z.infer<typeof stockLot>;
+
+/** `qty` and `value` are negative when stock leaves. */
+export const stockMove = z.object({
+  id,
+  voucherId: id,
+  type: z.enum(keysOf(moveTypeLabels)),
+  itemId: id,
+  lotId: id.nullable(),
+  qty: figure,
+  value: reveals(balance, itemFields.cost),
+  userId: id,
+  clientId: z.string().nullable(),
+  at: instant,
+});
+
+/** A move names its lot by id, or by location and number, which also works offline for a lot just received. */
+export const lotChoice = z.object({
+  lotId: id.optional(),
+  locationId: id.optional(),
+  lotNo: code.optional(),
+  serialNo: code.optional(),
+});
+export type LotChoice = z.infer<typeof lotChoice>;
+
+export const receiptLine = lotChoice.extend({
+  itemId: id,
+  qty: positiveQuantity,
+  expiry: date.optional(),
+  unitCost: reveals(unitCost, itemFields.cost),
+});
+export type ReceiptLine = z.infer<typeof receiptLine>;
+
+export const issueLine = lotChoice.extend({
+  itemId: id,
+  qty: positiveQuantity,
+  /** Lets an inventory manager take from an expired lot. */
+  overrideReason: note.min(1).optional(),
+});
+export type IssueLine = z.infer<typeof issueLine>;
+
+const anyMove = { at: happenedAt, note: note.optional() };
+
+export const moveInput = z.discriminatedUnion('type', [
+  receiptLine.extend({ type: z.literal('receipt'), ...anyMove }),
+  issueLine.extend({ type: z.literal('issue'), useReserved: z.boolean().optional(), ...anyMove }),
+]);
