@@ -1,0 +1,10 @@
+import type { Ports } from '../src/ports';
+import type { ProductionSettings } from '../src/settings';
+import { smtpMail } from './smtp-mail';
+
+export function productionPorts(settings: ProductionSettings): Ports {
+  return {
+    clock: { now: () => new Date() },
+    mail: smtpMail(settings.SMTP_URL, settings.MAIL_FROM),
+  };
+}

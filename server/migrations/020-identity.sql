@@ -1,0 +1,100 @@
+create table roles (
+  company_id uuid not null default current_company() references companies,
+  id uuid not null,
+  name text collate "vi-x-icu" not null,
+  rank int not null,
+  modules text[] not null,
+  manages text[] not null check (manages <@ modules),
+  approves text[] not null,
+  alerts text[] not null,
+  approval_limit bigint check (approval_limit >= 0),
+  field_rules jsonb not null,
+  primary key (company_id, id)
+);
+
+create table users (
+  company_id uuid not null default current_company(),
+  id uuid not null,
+  email text not null,
+  full_name text collate "vi-x-icu" not null,
+  role_id uuid not null,
+  site_id uuid,
+  manager_id uuid check (manager_id <> id),
+  language text not null default 'vi',
+  active boolean not null,
+  search_text text not null,
+  primary key (company_id, id),
+  constraint users_email unique (company_id, email),
+  constraint users_role foreign key (company_id, role_id) references roles,
+  constraint users_manager foreign key (company_id, manager_id) references users
+);
+-- A person works for one company at a time.
+create unique index users_active_email on users (email) where active;
+
+create table sign_in_codes (
+  email text primary key,
+  code_hash text not null,
+  expires_at timestamptz not null,
+  tries int not null
+);
+
+create table rate_limits (
+  key text primary key,
+  hits int not null,
+  resets_at timestamptz not null
+);
+
+-- A session belongs to an address, not a user: it starts before its person has a company.
+create table sessions (
+  id uuid primary key,
+  email text not null,
+  device_name text,
+  generation int not null default 0,
+  used_generation int not null default -1,
+  created_at timestamptz not null,
+  last_seen_at timestamptz not null
+);
+create index sessions_by_email on sessions (email);
+alter table sessions enable row level security;
+create policy own_company on sessions using (exists (select from users where users.email = sessions.email and active));
+
+-- Confines the rest of the transaction to one company. Owners and superusers bypass policies, hence the role.
+create function enter_company(company uuid) returns json language plpgsql as $$
+declare
+  entered json;
+begin
+  select json_build_object(
+    'id', id, 'name', name, 'currency', currency, 'timeZone', time_zone, 'taxCode', tax_code, 'address', address,
+    'defaultVatRate', trim_scale(default_vat_rate)::text, 'lockDate', lock_date,
+    'createdAt', to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+  ) into strict entered from companies where id = company;
+  perform set_config('erp.company', company::text, true), set_config('role', tenant_role(), true);
+  return entered;
+end $$;
+
+-- Who a session is right now, read afresh for each request. Null once it has ended.
+create function enter_session(session uuid) returns json language plpgsql as $$
+declare
+  person record;
+begin
+  select s.email, u.company_id,
+    json_build_object(
+      'id', u.id, 'companyId', u.company_id, 'email', u.email, 'fullName', u.full_name, 'roleId', u.role_id,
+      'siteId', u.site_id, 'managerId', u.manager_id, 'language', u.language, 'active', u.active
+    ) as member,
+    json_build_object(
+      'id', r.id, 'name', r.name, 'rank', r.rank, 'modules', r.modules, 'manages', r.manages, 'approves', r.approves,
+      'alerts', r.alerts, 'approvalLimit', r.approval_limit, 'fieldRules', r.field_rules
+    ) as role
+  into person
+  from sessions s
+  left join users u on u.email = s.email and u.active
+  left join roles r on (r.company_id, r.id) = (u.company_id, u.role_id)
+  where s.id = session;
+
+  if not found then return null; end if;
+  if person.company_id is null then return json_build_object('email', person.email); end if;
+  return json_build_object('email', person.email, 'member', json_build_object(
+    'user', person.member, 'role', person.role, 'company', enter_company(person.company_id)
+  ));
+end $$;

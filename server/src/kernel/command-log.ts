@@ -1,0 +1,80 @@
+import { createHash } from 'node:crypto';
+import { operationOf, type OperationName } from '@erp/domain/contract';
+import { Refusal, refused } from '@erp/domain/core/refusal';
+import { project } from '@erp/domain/core/schema-walk';
+import { id } from '@erp/domain/core/schemas';
+import { msg } from '@erp/domain/core/text';
+import type { Ctx } from './context';
+import { json, newId } from './db/rows';
+import type { Keys } from './keys';
+
+const reused = msg(
+  'Mã clientId này đã được dùng cho một thao tác khác.',
+  'This clientId was already used for something else.',
+);
+
+export interface SentCommand {
+  name: OperationName;
+  input: Record<string, unknown>;
+  bytes?: Buffer;
+  keys: Keys;
+}
+
+export type Outcome = { result: unknown } | { refusal: Pick<Refusal, 'status' | 'code' | 'text' | 'details'> };
+
+/** Leaves out `at`: the outbox corrects it by the device's clock error, which may differ from one try to the next. */
+function fingerprintOf({ name, input, bytes, keys }: SentCommand, userId: string): string {
+  const file = bytes && createHash('sha256').update(bytes).digest('base64');
+  return keys.sign('command', JSON.stringify([name, userId, { ...input, at: undefined }, file]));
+}
+
+function rowOf(ctx: Ctx, command: SentCommand, outcome: Outcome) {
+  const result = 'result' in outcome ? (outcome.result as { id?: unknown }) : undefined;
+  return {
+    id: newId(),
+    userId: ctx.user.id,
+    operation: command.name,
+    recordId: id.safeParse(command.input.id ?? result?.id).data ?? null,
+    input: json(project(operationOf(command.name).input, command.input, (tag) => tag.kind !== 'secret')),
+    at: ctx.now,
+    refused: !result,
+    clientId: ctx.clientId,
+    fingerprint: ctx.clientId && fingerprintOf(command, ctx.user.id),
+    outcome: ctx.clientId && JSON.stringify(outcome),
+  };
+}
+
+/** The last write of a command's transaction. On a repeat the unique `clientId` fails it, and with it the repeat's work. */
+export async function logCommand(ctx: Ctx, command: SentCommand, result: unknown): Promise<void> {
+  await ctx.db
+    .insertInto('commands')
+    .values(rowOf(ctx, command, { result }))
+    .execute();
+}
+
+/** After a try has failed: the outcome that its `clientId` already has, or else this refusal, which is then kept. */
+export async function firstOutcome(
+  ctx: Ctx,
+  command: SentCommand,
+  { status, code, text, details }: Refusal,
+): Promise<Outcome> {
+  const row = rowOf(ctx, command, { refusal: { status, code, text, details } });
+  await ctx.db
+    .insertInto('commands')
+    .values(row)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const first = await ctx.db
+    .selectFrom('commands')
+    .select(['fingerprint', 'outcome'])
+    .where('clientId', '=', ctx.clientId)
+    .executeTakeFirstOrThrow();
+  if (first.fingerprint !== row.fingerprint) throw refused('client_id_reused', reused, { field: 'clientId' });
+  return JSON.parse(first.outcome ?? '') as Outcome;
+}
+
+export function resultOf(outcome: Outcome): unknown {
+  if ('result' in outcome) return outcome.result;
+  const { status, code, text, details } = outcome.refusal;
+  throw new Refusal(status, code, text, details);
+}

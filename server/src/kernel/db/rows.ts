@@ -1,0 +1,76 @@
+import type { Refusal } from '@erp/domain/core/refusal';
+import { sql, type Insertable, type RawBuilder } from 'kysely';
+import pg from 'pg';
+import { v7 } from 'uuid';
+import { snakeCase } from './statements';
+import type { Db, TableName, Tables } from './tables';
+
+/** Ids rise with time, so new rows land together in an index. */
+export const newId = (): string => v7();
+
+/** Write `where('id', '=', anyOf(ids))`. Unlike `in`, it is one prepared statement for any number of values. */
+export const anyOf = <Value>(values: readonly Value[]) => sql<Value>`any(${values})`;
+
+/** A value for a json column. pg would send a bare array as a PostgreSQL array. */
+export const json = <Value>(value: Value) => sql<Value>`${JSON.stringify(value)}`;
+
+/** Select a numeric through this inside `jsonArrayFrom`, where it would otherwise become a float. */
+export const decimalText = (column: string) => sql<string>`trim_scale(${sql.ref(column)})::text`;
+
+type Row<Table extends TableName> = Insertable<Tables[Table]>;
+
+const refs = (columns: readonly string[]) => sql.join(columns.map((column) => sql.ref(column)));
+
+async function write(
+  db: Db,
+  table: TableName,
+  rows: readonly object[],
+  onConflict: (columns: string[]) => RawBuilder<unknown>,
+) {
+  if (!rows.length) return;
+  const named = new Set<string>();
+  const records = rows.map((row) => {
+    const record: Record<string, unknown> = {};
+    for (const [column, value] of Object.entries(row)) {
+      if (value === undefined) continue;
+      named.add(column);
+      record[snakeCase(column)] = value;
+    }
+    return record;
+  });
+  const columns = [...named];
+  await sql`insert into ${sql.table(table)} (${refs(columns)})
+    select ${refs(columns)} from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})
+    ${onConflict(columns)}`.execute(db);
+}
+
+/** One statement for any number of rows. A column that some rows give and others omit is null in those others. */
+export const insertRows = <Table extends TableName>(db: Db, table: Table, rows: readonly Row<Table>[]) =>
+  write(db, table, rows, () => sql``);
+
+/** Inserts whole rows, replacing the given columns of those whose `key` is taken. */
+export const upsertRows = <Table extends TableName>(
+  db: Db,
+  table: Table,
+  rows: readonly Row<Table>[],
+  key: readonly (keyof Tables[Table] & string)[] | readonly ['id'] = ['id'],
+) =>
+  write(db, table, rows, (columns) => {
+    const changes = columns
+      .filter((column) => !(key as readonly string[]).includes(column))
+      .map((column) => sql`${sql.ref(column)} = excluded.${sql.ref(column)}`);
+    return sql`on conflict (company_id, ${refs(key)}) do update set ${sql.join(changes)}`;
+  });
+
+/** Gives the violation of a named constraint its own refusal, so that the loser of a race reads the same as anyone. */
+export async function guardedBy<Result>(
+  refusals: Record<string, () => Refusal>,
+  writing: Promise<Result>,
+): Promise<Result> {
+  try {
+    return await writing;
+  } catch (error) {
+    const refusal = error instanceof pg.DatabaseError ? refusals[error.constraint ?? ''] : undefined;
+    throw refusal ? refusal() : error;
+  }
+}

@@ -1,0 +1,41 @@
+import { searchWords } from '@erp/domain/core/text';
+import { sql, type RawBuilder } from 'kysely';
+import { snakeCase } from './statements';
+import type { Db, TableName } from './tables';
+
+/** With more matches than this, walking the list in order finds a page of them sooner than sorting them all. */
+const FEW = 400;
+
+/** `%` and `_` are the user's own characters, not wildcards. */
+const patternsOf = (search?: string) => searchWords(search).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+
+/** True where a column that is already folded, such as `searchText`, holds every word. Also true without a search. */
+export const holdsWords = (column: string, search?: string) =>
+  sql<boolean>`${sql.ref(column)} like all(${patternsOf(search)}::text[])`;
+
+/** The same for plain columns of a short table, folded as they are read. */
+export function foldsToWords(columns: string[], search?: string) {
+  const patterns = patternsOf(search);
+  if (!patterns.length) return sql<boolean>`true`;
+  const text = sql`normalize(concat_ws(' ', ${sql.join(columns.map((column) => sql.ref(column)))}), nfd) collate "C"`;
+  return sql<boolean>`lower(translate(regexp_replace(${text}, '[\u0300-\u036f]', '', 'g'), 'đĐ', 'dd')) like all(${patterns}::text[])`;
+}
+
+/** The same for a long table with a trigram index on `search_text`. `alsoIds` match whatever the words. */
+export async function indexedSearch(
+  db: Db,
+  table: TableName,
+  search?: string,
+  alsoIds: string[] = [],
+): Promise<{ matches: RawBuilder<boolean> }> {
+  const patterns = patternsOf(search);
+  if (!patterns.length) return { matches: sql`true` };
+  const isAnyOf = (ids: string[]) => sql<boolean>`${sql.ref(`${table}.id`)} = any(${ids}::uuid[])`;
+  if (searchWords(search).some((word) => word.length >= 3)) {
+    const { rows } = await sql<{ ids: string[] | null }>`
+      select case when count(*) <= ${sql.lit(FEW)} then coalesce(json_agg(id), '[]') end as ids
+      from search_ids(${snakeCase(table)}, ${patterns}, ${sql.lit(FEW + 1)}) id`.execute(db);
+    if (rows[0]?.ids) return { matches: isAnyOf([...rows[0].ids, ...alsoIds]) };
+  }
+  return { matches: sql`(${holdsWords(`${table}.searchText`, search)} or ${isAnyOf(alsoIds)})` };
+}

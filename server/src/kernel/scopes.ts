@@ -1,0 +1,71 @@
+import { allows } from '@erp/domain/core/access';
+import { dateIn } from '@erp/domain/core/dates';
+import { accessTo } from '@erp/domain/core/fields';
+import type { Language } from '@erp/domain/core/text';
+import type { Company } from '@erp/domain/identity/entities';
+import type { CompanyCtx, Ctx, Member, Services, SessionCtx } from './context';
+import { snakeCase } from './db/statements';
+import { inTransaction, type Mode, type Transaction } from './db/transaction';
+import { noMembership, notSignedIn } from './failures';
+
+const writtenIn = (tx: Transaction) => [...tx.statements].flatMap((statement) => statement.writes);
+
+function companyCtx(services: Services, tx: Transaction, company: Company): CompanyCtx {
+  const now = services.ports.clock.now().toISOString();
+  const dependsOn = (table: string) => void tx.statements.add({ words: [snakeCase(table)], writes: [] });
+  return { db: tx.db, company, now, today: dateIn(now, company.timeZone), dependsOn };
+}
+
+export function memberCtx({ services, tx, member, sessionId, language, clientId }: SessionCtx): Ctx {
+  if (!member) throw noMembership();
+  return {
+    ...companyCtx(services, tx, member.company),
+    ...member,
+    sessionId,
+    language,
+    clientId,
+    may: (access) => allows(member.role, access),
+    sees: (field) => accessTo(member.role.fieldRules, field) !== 'hidden',
+  };
+}
+
+/** Reads who a session is now and, if they have a company, confines the transaction to it. */
+export async function enterSession(tx: Transaction, sessionId: string) {
+  const person = await tx.value<{ email: string; member?: Member } | null>('select enter_session($1)', [sessionId]);
+  if (!person) throw notSignedIn();
+  return person;
+}
+
+export interface Caller {
+  sessionId: string;
+  language: Language;
+  clientId: string | null;
+}
+
+export async function inSession<Result>(
+  services: Services,
+  caller: Caller,
+  mode: Mode,
+  work: (session: SessionCtx) => Promise<Result>,
+): Promise<Result> {
+  const { session, result } = await inTransaction(services.pool, mode, async (tx) => {
+    const session: SessionCtx = { tx, services, ...caller, ...(await enterSession(tx, caller.sessionId)) };
+    return { session, result: await work(session) };
+  });
+  if (session.member) services.changes.announce(session.member.company.id, writtenIn(session.tx));
+  return result;
+}
+
+/** A transaction in a company on nobody's behalf, for jobs. */
+export async function inCompany<Result>(
+  services: Services,
+  companyId: string,
+  work: (ctx: CompanyCtx) => Promise<Result>,
+): Promise<Result> {
+  const { tx, result } = await inTransaction(services.pool, 'write', async (tx) => {
+    const company = await tx.value<Company>('select enter_company($1)', [companyId]);
+    return { tx, result: await work(companyCtx(services, tx, company)) };
+  });
+  services.changes.announce(companyId, writtenIn(tx));
+  return result;
+}

@@ -1,0 +1,41 @@
+import type { Handlers } from './kernel/handlers';
+import { approvals } from './modules/approvals/module';
+import { requests } from './modules/requests/module';
+import { files } from './modules/files/module';
+import { attendance } from './modules/attendance/module';
+import { production } from './modules/production/module';
+import { ledger } from './modules/ledger/module';
+import { reports } from './modules/reports/module';
+import { finance } from './modules/finance/module';
+import { identity } from './modules/identity/module';
+import { inventory } from './modules/inventory/module';
+import { notifications } from './modules/notifications/module';
+import { parties } from './modules/parties/module';
+import { sales } from './modules/sales/module';
+import { setup } from './modules/setup/module';
+
+const modules = [
+  approvals,
+  requests,
+  files,
+  attendance,
+  production,
+  ledger,
+  reports,
+  finance,
+  identity(async () => {}),
+  inventory,
+  notifications,
+  parties,
+  sales,
+  setup,
+] as const;
+
+type Merged<Parts> = Parts extends readonly [{ handlers: infer First }, ...infer Rest] ? First & Merged<Rest> : unknown;
+
+/** An operation without a handler does not compile. */
+export const handlers: Handlers = Object.assign({}, ...modules.map((module) => module.handlers)) as Merged<
+  typeof modules
+>;
+
+export const jobs = modules.flatMap((module) => module.jobs ?? []);

@@ -1,0 +1,14 @@
+import type { SessionCtx } from '../../kernel/context';
+import type { Handler, UseCase } from '../../kernel/handlers';
+
+export const canCreateCompany = ({ services: { founderEmails }, email, member }: SessionCtx): boolean =>
+  !member && (founderEmails.includes('*') || founderEmails.includes(email));
+
+export const getMe: Handler<'me/get'> = async (session) => ({
+  email: session.email,
+  canCreateCompany: canCreateCompany(session),
+  ...(session.member ?? { user: null, role: null, company: null }),
+});
+
+export const saveMe: UseCase<'me/save'> = (ctx, { language }) =>
+  ctx.db.updateTable('users').set({ language }).where('id', '=', ctx.user.id).returningAll().executeTakeFirstOrThrow();

@@ -1,0 +1,64 @@
+import { once } from 'node:events';
+import { expect, onTestFinished, test } from 'vitest';
+import { createStandInServer } from '../../dev/stand-in-server';
+import { openLive } from '../support/live-client';
+import { testServer } from '../support/test-server';
+
+const server = await testServer();
+
+test('a change reaches subscribers on another server of the same database', async () => {
+  const other = await createStandInServer(server.databaseUrl);
+  onTestFinished(other.close);
+  const { admin, addItem, receive } = await server.company();
+  const item = await addItem();
+  const live = await openLive(await other.http.listen({ host: '127.0.0.1', port: 0 }), admin);
+  const stock = live.subscribe('stock/byItem', { itemId: item.id });
+  await expect.poll(stock).toMatchObject({ data: { onHand: '0' } });
+  await receive(item, 12);
+  await expect.poll(stock).toMatchObject({ data: { onHand: '12' } });
+});
+
+test('an unchanged result is not sent again', async () => {
+  const { admin, addItem, receive } = await server.company();
+  const [watched, other] = [await addItem(), await addItem()];
+  const live = await openLive(server.address, admin);
+  const [first, second] = [watched, other].map(({ id }) => live.subscribe('items/get', { id }));
+  await expect.poll(first).toBeDefined();
+  await receive(other, 1);
+  await expect.poll(second).toMatchObject({ data: { onHand: '1' } });
+  expect(live.frames.filter((frame) => frame.data?.id === watched.id)).toHaveLength(1);
+});
+
+test('a new field rule, a lost module and deactivation all take effect on an open socket', async () => {
+  const { admin, hire, addItem } = await server.company();
+  const clerk = await hire({ modules: ['inventory'] });
+  const { id } = await addItem({ price: 7_654_321 });
+  const [live, adminLive] = [await openLive(server.address, clerk), await openLive(server.address, admin)];
+  const [item, adminItem] = [live, adminLive].map((each) => each.subscribe('items/get', { id }));
+  await expect.poll(item).toMatchObject({ data: { price: 7_654_321 } });
+
+  await admin.call('roles/save', {
+    id: clerk.roleId,
+    fieldRules: [{ entity: 'Item', field: 'price', access: 'hidden' }],
+  });
+  await expect.poll(() => Object.keys(item().data)).not.toContain('price');
+  await admin.call('items/save', { id, name: 'Trà', price: 1_234_567 });
+  await expect.poll(adminItem).toMatchObject({ data: { price: 1_234_567 } });
+  await expect.poll(item).toMatchObject({ data: { name: 'Trà' } });
+  expect(JSON.stringify(live.frames)).not.toContain('1234567');
+
+  await admin.call('roles/save', { id: clerk.roleId, modules: [] });
+  await expect.poll(item).toMatchObject({ type: 'error', status: 403 });
+
+  const closed = once(live.socket, 'close');
+  await admin.call('users/save', { id: clerk.id, active: false });
+  expect((await closed)[0]).toBe(4401);
+});
+
+test('a command cannot be subscribed to, and a broken frame is refused without ending the socket', async () => {
+  const live = await openLive(server.address, (await server.company()).admin);
+  live.socket.send('{');
+  await expect.poll(live.subscribe('customers/save', { name: 'An' })).toMatchObject({ type: 'error', status: 404 });
+  await expect.poll(live.subscribe('customers/list')).toMatchObject({ data: { rows: [] } });
+  expect(live.frames).toContainEqual(expect.objectContaining({ type: 'error', status: 400 }));
+});
