@@ -1,0 +1,56 @@
+import { lazy } from 'react';
+import type { Device, DeviceFile } from '../../src/device';
+import { camera } from './camera';
+import { DatePicker } from './date-picker';
+import { signal } from './signal';
+import { browserStore } from './storage';
+
+const channel = new BroadcastChannel('erp');
+
+function listening(target: EventTarget, type: string, listener: (event: Event) => void) {
+  target.addEventListener(type, listener);
+  return () => target.removeEventListener(type, listener);
+}
+
+async function download({ name, contentType, bytes }: DeviceFile) {
+  const href = URL.createObjectURL(new Blob([bytes], { type: contentType }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), 60_000);
+}
+
+export const webDevice: Device = {
+  name: [
+    'Web',
+    ['Android', 'iPhone', 'iPad', 'Windows', 'Mac', 'Linux'].find((system) => navigator.userAgent.includes(system)),
+  ]
+    .filter(Boolean)
+    .join(', '),
+  language: navigator.language.startsWith('vi') ? 'vi' : 'en',
+  server: { fixedAddress: location.origin },
+  storage: {
+    settings: browserStore('settings', 'strict'),
+    cache: browserStore('cache', 'relaxed'),
+    outbox: browserStore('outbox', 'strict'),
+  },
+  fetch: (url, init) => fetch(url, init),
+  openSocket: (url) => new WebSocket(url),
+  newId: () => crypto.randomUUID(),
+  exclusively: async (name, work) => await navigator.locks.request(name, work),
+  tabs: {
+    tell: (topic) => channel.postMessage(topic),
+    listen: (listener) => listening(channel, 'message', (event) => listener((event as MessageEvent<string>).data)),
+  },
+  onWake(listener) {
+    const stops = [
+      listening(window, 'online', listener),
+      listening(window, 'offline', listener),
+      listening(document, 'visibilitychange', () => document.hidden || listener()),
+    ];
+    return () => stops.forEach((stop) => stop());
+  },
+  camera,
+  ScannerView: lazy(() => import('./scanner-view')),
+  signal,
+  DatePicker,
+  share: download,
+};

@@ -1,0 +1,62 @@
+import { DAY } from '@erp/domain/core/dates';
+import { dehydrate, hydrate, QueryClient, type DehydratedState } from '@tanstack/react-query';
+import { readJson, type Store } from './client-device';
+
+const KEPT_FOR = 14 * DAY;
+const MOST_KEPT = 200;
+const SAVE_DELAY_MS = 400;
+
+/** The answers that screens have shown, kept on the device so that they show again without a network. */
+export class ReadCache {
+  // The browser's idea of being online is often wrong, so a read is always tried.
+  readonly queries = new QueryClient({
+    defaultOptions: { queries: { networkMode: 'always', retry: false, gcTime: KEPT_FOR, refetchOnWindowFocus: false } },
+  });
+  private key?: string;
+  private timer?: ReturnType<typeof setTimeout>;
+
+  constructor(private readonly store: Store) {
+    this.queries.getQueryCache().subscribe((event) => {
+      if (event.type === 'updated' && event.action.type === 'success' && this.key)
+        this.timer ??= setTimeout(() => this.save(), SAVE_DELAY_MS);
+    });
+  }
+
+  async open(prefix: string): Promise<void> {
+    this.key = `${prefix}/reads`;
+    const saved = await readJson<DehydratedState>(this.store, this.key);
+    if (saved) hydrate(this.queries, saved);
+  }
+
+  /** Forgets what is in memory, also on screens that are open. */
+  close(): void {
+    clearTimeout(this.timer);
+    this.timer = this.key = undefined;
+    this.queries.removeQueries({ predicate: (query) => !query.getObserversCount() });
+    void this.queries.resetQueries();
+  }
+
+  private save() {
+    this.timer = undefined;
+    // A read that has just failed offline still holds its last answer, which is the one worth keeping.
+    const { queries } = dehydrate(this.queries, { shouldDehydrateQuery: ({ state }) => state.data !== undefined });
+    const newest = queries
+      .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+      .slice(0, MOST_KEPT)
+      .map(({ state, ...query }) => ({
+        ...query,
+        state: { ...state, data: firstPages(state.data), status: 'success', error: null, fetchFailureReason: null },
+      }));
+    // A full disk must not break reading.
+    if (this.key) this.store.set(this.key, JSON.stringify({ queries: newest })).catch(() => {});
+  }
+}
+
+const PAGES_KEPT = 4;
+
+function firstPages(data: unknown): unknown {
+  const { pages, pageParams } = data as { pages?: unknown[]; pageParams?: unknown[] };
+  return pages && pageParams
+    ? { pages: pages.slice(0, PAGES_KEPT), pageParams: pageParams.slice(0, PAGES_KEPT) }
+    : data;
+}

@@ -1,0 +1,49 @@
+import { createContext, use, type ComponentType } from 'react';
+import type { ClientDevice } from './data/client-device';
+
+/** `undecided` means that the system will still ask. */
+export type Permission = 'granted' | 'undecided' | 'denied';
+
+export interface Permissioned {
+  permission(): Promise<Permission>;
+  requestPermission(): Promise<Permission>;
+}
+
+export interface ScannerViewProps {
+  torch: boolean;
+  /** Called for every frame that shows a code. */
+  onRead(code: string): void;
+  onUnavailable(): void;
+}
+
+export interface DatePickerProps {
+  mode: 'date' | 'time';
+  /** `YYYY-MM-DD` or `HH:mm`. */
+  value?: string;
+  onPick(value: string): void;
+  onClose(): void;
+}
+
+export interface DeviceFile {
+  name: string;
+  contentType: string;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
+/** What the app needs from the phone or browser. Entry points hand it in: `devices/` for real, stand-ins in tests. */
+export interface Device extends ClientDevice {
+  camera: Permissioned;
+  ScannerView: ComponentType<ScannerViewProps>;
+  /** Lets someone who is not looking tell a good read from a bad one. */
+  signal(outcome: 'good' | 'bad'): void;
+  /** Opens the system's own picker when it is mounted. */
+  DatePicker: ComponentType<DatePickerProps>;
+  /** The share sheet on a phone, a download in a browser. */
+  share(file: DeviceFile): Promise<void>;
+  /** A page cannot open the browser's settings. */
+  openSettings?: () => void;
+}
+
+export const DeviceContext = createContext<Device | undefined>(undefined);
+
+export const useDevice = () => use(DeviceContext) as Device;

@@ -1,0 +1,7 @@
+import { inSlot, screen, type Feature } from '../../kit/routes';
+import { identityRoutes as routes } from './routes';
+
+export const identityFeature: Feature = {
+  screens: [screen(routes.profile, 'member', () => import('./profile-screen'))],
+  slots: [inSlot('background', 0, 'member', () => import('./language-sync'))],
+};

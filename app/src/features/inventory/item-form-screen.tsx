@@ -1,0 +1,66 @@
+import { msg } from '@erp/domain/core/text';
+import { itemDraft, itemLabel, trackingLabels, type Item } from '@erp/domain/inventory/items';
+import { useMember } from '../../data/use-client';
+import { useRead } from '../../data/use-read';
+import { ChoiceField, DecimalField, MoneyField, TextField, TickField, UnitCostField } from '../../kit/fields';
+import { FormScreen } from '../../kit/form-screen';
+import { Loaded } from '../../kit/loaded';
+import { useCommandForm } from '../../kit/use-command-form';
+import { useGo } from '../../kit/use-go';
+import { Group } from '../../ui/group';
+import { Columns } from '../../ui/layout';
+import { stockWords } from './labels';
+import { inventoryRoutes } from './routes';
+
+const m = {
+  save: msg('Lưu mặt hàng', 'Save item'),
+  unitExample: msg('hộp, kg, cái', 'box, kg, piece'),
+  notTaxable: msg('Không chịu thuế', 'Not taxable'),
+  minimumHint: msg(
+    'Quản lý kho được báo khi tồn xuống dưới mức này.',
+    'Warehouse managers are told when stock falls below this.',
+  ),
+};
+
+function ItemForm({ item, barcode }: { item?: Item; barcode?: string }) {
+  const go = useGo();
+  const { company } = useMember();
+  const form = useCommandForm('items/save', {
+    schema: itemDraft,
+    initial: item ?? { barcode, tracking: 'none', vatRate: company.defaultVatRate },
+    onDone: ({ id }) => (id && !item ? go.replace(inventoryRoutes.item({ id })) : go.back()),
+  });
+  return (
+    <FormScreen form={form} title={item?.name ?? stockWords.addItem} action={m.save}>
+      <Group padded>
+        <TextField form={form} name="name" autoFocus={!item} />
+        <Columns>
+          <TextField form={form} name="sku" autoCapitalize="characters" />
+          <TextField form={form} name="unit" placeholder={m.unitExample} autoCapitalize="none" />
+        </Columns>
+        {/* A USB scanner ends with Enter, which must not save a half-filled form. */}
+        <TextField form={form} name="barcode" autoCapitalize="none" onSubmit={undefined} />
+      </Group>
+      <Group padded>
+        <Columns least={170}>
+          <MoneyField form={form} name="price" />
+          <UnitCostField form={form} name="cost" />
+          <DecimalField form={form} name="vatRate" unit="%" placeholder={m.notTaxable} />
+        </Columns>
+        <DecimalField form={form} name="minStock" unit={form.watch('unit') ?? undefined} hint={m.minimumHint} />
+        <ChoiceField form={form} name="tracking" options={trackingLabels} />
+        {item && <TickField form={form} name="archived" label={stockWords.archived} />}
+      </Group>
+    </FormScreen>
+  );
+}
+
+export default function ItemFormScreen({ id, barcode }: { id?: string; barcode?: string }) {
+  const read = useRead('items/get', id ? { id } : undefined);
+  if (!id) return <ItemForm barcode={barcode} />;
+  return (
+    <Loaded read={read} title={itemLabel} width="form">
+      {(item) => <ItemForm item={item} />}
+    </Loaded>
+  );
+}

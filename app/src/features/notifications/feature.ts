@@ -1,0 +1,11 @@
+import Bell from 'lucide-react-native/icons/bell';
+import { useRead } from '../../data/use-read';
+import { screen, type Feature } from '../../kit/routes';
+import { inboxLabel, notificationRoutes as routes } from './routes';
+
+const useUnreadCount = () => useRead('notifications/unread', {}).data?.count;
+
+export const notificationsFeature: Feature = {
+  screens: [screen(routes.inbox, 'member', () => import('./inbox-screen'))],
+  menu: [{ group: 'mine', label: inboxLabel, icon: Bell, to: routes.inbox(), useCount: useUnreadCount }],
+};

@@ -1,0 +1,3 @@
+import type { Feature } from '../../kit/routes';
+
+export const productionFeature: Feature = { screens: [] };

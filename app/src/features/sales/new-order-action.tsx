@@ -1,0 +1,16 @@
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import { useMember } from '../../data/use-client';
+import { HomeAction } from '../../kit/home-action';
+import { salesWords } from './labels';
+import { salesRoutes } from './routes';
+
+export default function NewOrderAction() {
+  return (
+    <HomeAction
+      label={salesWords.newOrder}
+      icon={ShoppingCart}
+      to={salesRoutes.newOrder()}
+      leads={useMember().role.modules.length === 1}
+    />
+  );
+}

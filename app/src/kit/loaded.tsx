@@ -1,0 +1,63 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { isPassing } from '../data/transport';
+import type { Read } from '../data/use-read';
+import { words, type Label } from '../ui/language';
+import { Empty, Skeleton } from '../ui/states';
+import { ReadContext, Screen, type ScreenProps } from './screen';
+
+/** What stands in for data that has not come: a skeleton, or the error with a way to retry. */
+export function NotLoaded({ read: { error, isFetching, retry } }: { read: Read<unknown> }) {
+  if (!error) return <Skeleton />;
+  return (
+    <Empty
+      icon={isPassing(error) ? CloudOff : CircleAlert}
+      tone="warning"
+      title={error.message}
+      action={{ label: words.retry, kind: 'soft', isBusy: isFetching, onPress: retry }}
+    />
+  );
+}
+
+interface Props<Data> {
+  read: Read<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** Draws its child, a whole `Screen`, once the data is there. Until then it is a screen with this title. */
+export function Loaded<Data>({
+  read,
+  title,
+  width,
+  children,
+}: Props<Data> & { title: Label; width?: ScreenProps['width'] }) {
+  return (
+    <ReadContext value={read}>
+      {read.data === undefined ? (
+        <Screen title={title} width={width}>
+          <NotLoaded read={read} />
+        </Screen>
+      ) : (
+        children(read.data)
+      )}
+    </ReadContext>
+  );
+}
+
+/** A screen whose `controls`, such as a period, stay in place while what they choose loads beneath them. */
+export function ReportScreen<Data>({
+  read,
+  controls,
+  children,
+  ...screen
+}: Props<Data> & Omit<ScreenProps, 'children'> & { controls?: ReactNode }) {
+  return (
+    <ReadContext value={read}>
+      <Screen {...screen}>
+        {controls}
+        {read.data === undefined ? <NotLoaded read={read} /> : children(read.data)}
+      </Screen>
+    </ReadContext>
+  );
+}

@@ -1,0 +1,62 @@
+import type { Input, ListName, RowOf } from '@erp/domain/contract';
+import { useState, type ReactNode } from 'react';
+import { useList } from '../data/use-read';
+import { present, type ColumnList } from '../ui/columns';
+import { DataList } from '../ui/data-list';
+import { SearchBox } from '../ui/inputs/search-box';
+import type { Label } from '../ui/language';
+import { Stack } from '../ui/layout';
+import { Sheet } from '../ui/sheet';
+import { Empty } from '../ui/states';
+import { space, useLayout } from '../ui/theme';
+import { idOf, noMatches } from './list-screen';
+import { NotLoaded } from './loaded';
+
+/** Which records can be picked, and how each is shown. */
+export interface Source<Name extends ListName> {
+  list: Name;
+  input?: Input<Name>;
+  columns: ColumnList<RowOf<Name>>;
+  /** What picking a row stores. Its `id`, unless given. */
+  keyOf?: (row: RowOf<Name>) => string;
+}
+
+interface Props<Name extends ListName> {
+  title: Label;
+  source: Source<Name>;
+  onPick: (row: RowOf<Name>) => void;
+  onClose: () => void;
+  /** Buttons under the search box, as to make a new record. */
+  children?: ReactNode;
+}
+
+export function Picker<Name extends ListName>({
+  title,
+  source: { list, input, columns, keyOf = idOf },
+  onPick,
+  onClose,
+  children,
+}: Props<Name>) {
+  const [search, setSearch] = useState<string>();
+  const rows = useList(list, { ...input, search } as Input<Name>);
+  const pick = (row: RowOf<Name>) => {
+    onClose();
+    onPick(row);
+  };
+  return (
+    <Sheet title={title} onClose={onClose} holdsList>
+      <Stack gap={2} style={{ paddingHorizontal: space(4), paddingBottom: space(3) }}>
+        <SearchBox onSearch={setSearch} autoFocus={useLayout().hasSidebar} />
+        {children}
+      </Stack>
+      <DataList
+        items={rows.data ?? []}
+        columns={present(columns)}
+        keyOf={keyOf}
+        pressOf={(row) => ({ onPress: () => pick(row) })}
+        onEndReached={rows.loadMore}
+        empty={rows.data ? <Empty {...noMatches} /> : <NotLoaded read={rows} />}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,84 @@
+import { msg } from '@erp/domain/core/text';
+import Lock from 'lucide-react-native/icons/lock';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Component, Suspense, useMemo, type ReactNode } from 'react';
+import { useMember } from '../data/use-client';
+import { words } from '../ui/language';
+import { Empty, Skeleton } from '../ui/states';
+import { useFeatures, type Link, type SlotName } from './routes';
+import { Screen } from './screen';
+import { HereContext } from './use-go';
+
+const m = {
+  crashed: msg('Màn hình này gặp lỗi', 'This screen ran into a problem'),
+  safe: msg(
+    'Những gì đã lưu vẫn còn nguyên. Hãy thử lại hoặc quay lại.',
+    'What you saved is safe. Try again, or go back.',
+  ),
+  closed: msg('Vai trò của bạn không mở được mục này', 'Your role cannot open this'),
+  ask: msg('Nếu bạn cần dùng, hãy hỏi quản trị viên.', 'If you need it, ask your administrator.'),
+};
+
+class CrashGuard extends Component<{ fallback(retry: () => void): ReactNode; children: ReactNode }> {
+  override state = { hasCrashed: false };
+
+  static getDerivedStateFromError = () => ({ hasCrashed: true });
+
+  override render() {
+    return this.state.hasCrashed
+      ? this.props.fallback(() => this.setState({ hasCrashed: false }))
+      : this.props.children;
+  }
+}
+
+const untitled = (content: ReactNode) => <Screen title="">{content}</Screen>;
+
+/** The screen that a link names, whether it fills the window or a pane. */
+export function ScreenAt({ link, closePane }: { link: Link; closePane?: () => void }) {
+  const { may } = useMember();
+  const entry = useFeatures().screens.find((each) => each.name === link.name);
+  const here = useMemo(() => ({ link, closePane }), [link, closePane]);
+  return (
+    <HereContext value={here}>
+      <CrashGuard
+        fallback={(retry) =>
+          untitled(
+            <Empty
+              icon={TriangleAlert}
+              tone="bad"
+              title={m.crashed}
+              detail={m.safe}
+              action={{ label: words.retry, onPress: retry }}
+            />,
+          )
+        }
+      >
+        <Suspense fallback={untitled(<Skeleton />)}>
+          {entry && may(entry.access) ? (
+            <entry.Component {...link.params} />
+          ) : (
+            untitled(<Empty icon={Lock} tone="quiet" title={m.closed} detail={m.ask} />)
+          )}
+        </Suspense>
+      </CrashGuard>
+    </HereContext>
+  );
+}
+
+/** What features have put in a slot for this role. One that fails leaves the rest standing. */
+export function Slot({ name, id = '' }: { name: SlotName; id?: string }) {
+  const { may } = useMember();
+  const entries = useFeatures().slots.filter((entry) => entry.slot === name);
+  return entries
+    .sort((a, b) => a.order - b.order)
+    .map(
+      (entry, index) =>
+        may(entry.access) && (
+          <CrashGuard key={index} fallback={() => null}>
+            <Suspense>
+              <entry.Component id={id} />
+            </Suspense>
+          </CrashGuard>
+        ),
+    );
+}

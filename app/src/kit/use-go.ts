@@ -1,0 +1,49 @@
+import type { RecordType } from '@erp/domain/core/records';
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import { createContext, use } from 'react';
+import { useMember } from '../data/use-client';
+import type { Press } from '../ui/touchable';
+import { hrefOf, useFeatures, type Link, type Params } from './routes';
+
+export const TABS = 'Tabs';
+
+/** The screen being drawn. `closePane` is set when it stands beside its list. */
+export const HereContext = createContext<{ link: Link; closePane?: () => void } | undefined>(undefined);
+
+export function useGo() {
+  const navigation = useNavigation();
+  const { screens, menu, records } = useFeatures();
+  const { may } = useMember();
+  const closePane = use(HereContext)?.closePane;
+
+  const isTab = (link: Link) => menu.some((entry) => entry.group === 'tabs' && entry.to.name === link.name);
+  const mayOpen = (link: Link) => screens.some((entry) => entry.name === link.name && may(entry.access));
+
+  const push = (link: Link) =>
+    navigation.dispatch(
+      isTab(link)
+        ? StackActions.popTo(TABS, { screen: link.name, params: link.params })
+        : StackActions.push(link.name, link.params),
+    );
+
+  /** Spread onto a row, tile or button. It is empty when the role may not open that screen. */
+  const to = (link: Link | undefined): Press =>
+    link && mayOpen(link) ? { href: hrefOf(link), onPress: () => push(link) } : {};
+  const recordLink = (type: RecordType, id: string) => records[type]?.({ id });
+
+  return {
+    push,
+    to,
+    isTab,
+    mayOpen,
+    recordLink,
+    toRecord: (type: RecordType, id: string) => to(recordLink(type, id)),
+    replace: (link: Link) =>
+      closePane || isTab(link) ? push(link) : navigation.dispatch(StackActions.replace(link.name, link.params)),
+    back:
+      closePane ??
+      (() => (navigation.canGoBack() ? navigation.goBack() : navigation.dispatch(StackActions.replace(TABS)))),
+    /** Keeps a filter or a period in the address, so that reloading and sharing keep it too. */
+    setParams: (params: Params) => navigation.dispatch(CommonActions.setParams(params)),
+  };
+}

@@ -1,0 +1,106 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+  useNavigationContainerRef,
+  type LinkingOptions,
+  type NavigatorScreenParams,
+  type ParamListBase,
+  type RouteProp,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { InViewContext } from '../data/use-read';
+import { FeaturesContext, type Params, type ScreenEntry } from '../kit/routes';
+import { ScreenAt, Slot } from '../kit/screen-at';
+import { TABS } from '../kit/use-go';
+import { useColors, useLayout } from '../ui/theme';
+import { features } from './features';
+import { Sidebar } from './sidebar';
+import { TabBar } from './tab-bar';
+
+type Screens = { [TABS]: NavigatorScreenParams<ParamListBase> };
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+const isTab = ({ name }: ScreenEntry) =>
+  features.menu.some((entry) => entry.group === 'tabs' && entry.to.name === name);
+const tabScreens = features.screens.filter(isTab);
+const stackScreens = features.screens.filter((entry) => !isTab(entry));
+const pathsOf = (screens: ScreenEntry[]) => Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+const paths = pathsOf(features.screens);
+
+const linking: LinkingOptions<Screens> = {
+  prefixes: ['erpsystem://'],
+  config: { initialRouteName: TABS, screens: { [TABS]: { screens: pathsOf(tabScreens) }, ...pathsOf(stackScreens) } },
+};
+
+function RouteScreen({ route: { name, params } }: { route: RouteProp<ParamListBase> }) {
+  const link = useMemo(() => ({ name, path: paths[name] ?? '', params: params as Params }), [name, params]);
+  return (
+    <InViewContext value={useIsFocused()}>
+      <ScreenAt link={link} />
+    </InViewContext>
+  );
+}
+
+function TabScreens() {
+  const { hasSidebar } = useLayout();
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => !hasSidebar && <TabBar {...props} />}>
+      {tabScreens.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} component={RouteScreen} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+export function Navigation() {
+  const colors = useColors();
+  const { hasSidebar } = useLayout();
+  const container = useNavigationContainerRef<Screens>();
+  /** The names of the open screens, the topmost first. Empty until the navigator is ready. */
+  const [trail, setTrail] = useState<string[]>([]);
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } }),
+    [colors],
+  );
+
+  function follow() {
+    const routes = container.getRootState()?.routes ?? [];
+    setTrail(
+      routes
+        .map(({ name, state }) => (name === TABS ? (state?.routes[state.index ?? 0]?.name ?? 'Home') : name))
+        .reverse(),
+    );
+  }
+
+  return (
+    <FeaturesContext value={features}>
+      <NavigationContainer
+        ref={container}
+        linking={linking}
+        theme={theme}
+        onReady={follow}
+        onStateChange={follow}
+        documentTitle={{ formatter: (options) => [options?.title, 'Erp System'].filter(Boolean).join(' · ') }}
+      >
+        <View style={{ flex: 1, flexDirection: 'row' }}>
+          {hasSidebar && <Sidebar trail={trail} />}
+          <View role="main" style={{ flex: 1 }}>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name={TABS} component={TabScreens} />
+              {stackScreens.map(({ name }) => (
+                <Stack.Screen key={name} name={name} component={RouteScreen} />
+              ))}
+            </Stack.Navigator>
+          </View>
+        </View>
+        {trail.length > 0 && <Slot name="background" />}
+      </NavigationContainer>
+    </FeaturesContext>
+  );
+}

@@ -1,0 +1,106 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Badge, type Status } from './badge';
+import { Divider } from './group';
+import { Icon, IconTile, type Glyph } from './icon';
+import { useT, type Label } from './language';
+import { size, space, themed, type Tone } from './theme';
+import { Touchable, type Press } from './touchable';
+import { Txt } from './txt';
+
+const useStyles = themed(() => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space(3),
+    minHeight: size.target,
+    paddingHorizontal: space(4),
+    paddingVertical: space(3),
+  },
+  lead: { flex: 1, minWidth: 0 },
+  end: { alignItems: 'flex-end', gap: space(1), maxWidth: '50%' },
+  factLabel: { flexGrow: 1 },
+  factValue: { maxWidth: '62%', flexShrink: 0 },
+  chevron: { marginHorizontal: -space(1.5) },
+}));
+
+function Frame({ children, hasChevron = true, ...press }: Press & { children: ReactNode; hasChevron?: boolean }) {
+  const styles = useStyles();
+  const Box = press.onPress ? Touchable : View;
+  return (
+    <Box {...press} style={styles.row}>
+      <Divider />
+      {children}
+      {press.onPress && hasChevron && (
+        <View style={styles.chevron}>
+          <Icon glyph={ChevronRight} color="outline" size={18} />
+        </View>
+      )}
+    </Box>
+  );
+}
+
+export interface RowProps extends Press {
+  title: Label;
+  detail?: Label | null;
+  figure?: Label;
+  status?: Status | false;
+  icon?: Glyph;
+  iconTone?: Tone;
+  /** Stands where the chevron would. */
+  end?: ReactNode;
+}
+
+/** A title, one line of detail, a figure and a status. */
+export function Row({ title, detail, figure, status, icon, iconTone, end, ...press }: RowProps) {
+  const t = useT();
+  const styles = useStyles();
+  return (
+    <Frame {...press} hasChevron={end === undefined}>
+      {icon && <IconTile glyph={icon} tone={iconTone} size={32} />}
+      <View style={styles.lead}>
+        <Txt lines={3}>{title}</Txt>
+        {!!detail && t(detail) !== '' && (
+          <Txt kind="detail" color="quiet" lines={3}>
+            {detail}
+          </Txt>
+        )}
+      </View>
+      {(figure !== undefined || status) && (
+        <View style={styles.end}>
+          {figure !== undefined && (
+            <Txt kind="strong" align="right">
+              {figure}
+            </Txt>
+          )}
+          {status && <Badge {...status} />}
+        </View>
+      )}
+      {end}
+    </Frame>
+  );
+}
+
+interface FactProps extends Press {
+  label: Label;
+  value: Label | null | undefined;
+  isStrong?: boolean;
+  tone?: Tone;
+}
+
+/** A label and its value. Without a value, as when a field rule hides it, there is no row. */
+export function Fact({ label, value, isStrong, tone, ...press }: FactProps) {
+  const styles = useStyles();
+  if (!value) return null;
+  return (
+    <Frame {...press}>
+      <Txt kind={isStrong ? 'strong' : 'body'} color={isStrong ? 'text' : 'quiet'} style={styles.factLabel}>
+        {label}
+      </Txt>
+      <Txt kind={isStrong ? 'strong' : 'body'} color={tone} align="right" style={styles.factValue}>
+        {value}
+      </Txt>
+    </Frame>
+  );
+}

@@ -1,0 +1,65 @@
+import { configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import type { Driver } from '../../../e2e/driver';
+import { App } from '../../src/app';
+
+configure({ asyncUtilTimeout: 60_000 });
+
+const phoneSize = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: phoneSize, screen: phoneSize });
+
+const containing = (text) => new RegExp(text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&'));
+
+async function last(describe, query) {
+  const found = () => query().at(-1) ?? raise(new Error(`${describe} is not on the screen`));
+  const shown = () => screen.queryAllByText(/./).map((text) => text.props.children);
+  return waitFor(found, { onTimeout: (error) => new Error(`${error.message}, which shows: ${shown().join(' | ')}`) });
+}
+
+function raise(error) {
+  throw error;
+}
+
+export function nativeDriver(phone): Driver {
+  const open = () =>
+    render(
+      <SafeAreaInsetsContext value={{ top: 47, bottom: 34, left: 0, right: 0 }}>
+        <App device={phone} />
+      </SafeAreaInsetsContext>,
+    );
+
+  async function tap(label) {
+    const isNamed = (element) =>
+      element.props.accessibilityLabel === label || within(element).queryAllByText(label).length > 0;
+    fireEvent.press(
+      await last(`"${label}"`, () =>
+        screen.queryAllByRole(/^(button|link|tab|radio|checkbox)$/, { disabled: false }).filter(isNamed),
+      ),
+    );
+  }
+
+  open();
+  return {
+    tap,
+    async type(label, text) {
+      fireEvent.changeText(
+        await last(`The input "${label}"`, () =>
+          screen.queryAllByLabelText(label).filter((element) => element.type === 'TextInput'),
+        ),
+        text,
+      );
+    },
+    see: async (text) => void (await last(`"${text}"`, () => screen.queryAllByText(containing(text)))),
+    notSee: (text) => waitFor(() => expect(screen.queryAllByText(containing(text)).length).toBe(0)),
+    async scan(opener, code) {
+      phone.surroundings.barcode = code;
+      await tap(opener);
+    },
+    setOffline: async (isOffline) => phone.setOffline(isOffline),
+    async restart() {
+      screen.unmount();
+      open();
+    },
+  };
+}
