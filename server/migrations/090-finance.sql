@@ -16,3 +16,17 @@ create table invoices (
   primary key (company_id, id),
   foreign key (company_id, party_id) references parties
 );
+
+-- An approved spend or expense request, under the request's own id.
+create table staff_debts (
+  company_id uuid not null default current_company(),
+  id uuid not null,
+  type text not null check (type in ('spend', 'expense')),
+  number text not null,
+  user_id uuid not null,
+  category text not null,
+  date date not null,
+  amount bigint not null check (amount between 0 and 1e15),
+  primary key (company_id, id),
+  foreign key (company_id, user_id) references users
+);

@@ -2,6 +2,15 @@ import type { Generated } from 'kysely';
 
 declare module '../../kernel/db/tables' {
   interface Tables {
+    staffDebts: {
+      id: string;
+      type: 'spend' | 'expense';
+      number: string;
+      userId: string;
+      category: string;
+      date: string;
+      amount: number;
+    };
     invoices: {
       id: string;
       kind: 'receivable' | 'payable';
