@@ -27,6 +27,7 @@ create table items (
   name text collate "vi-x-icu" not null,
   unit text not null,
   barcode text,
+  packs jsonb not null default '[]',
   min_stock numeric(19, 6) not null check (min_stock >= 0),
   tracking text not null check (tracking in ('none', 'lot', 'serial')),
   price bigint not null check (price >= 0),
@@ -39,6 +40,7 @@ create table items (
   constraint items_sku unique (company_id, sku)
 );
 create index items_by_name on items (company_id, name, id);
+create index items_by_price on items (company_id, price, id);
 create index items_search on items using gin (search_text gin_trgm_ops) with (fastupdate = off);
 create index items_changed on items (company_id, changed);
 create trigger mark_changed before update on items for each row execute function mark_changed();
@@ -61,6 +63,10 @@ create table item_stock (
   value bigint not null default 0 check (value between 0 and 1e15),
   reserved numeric(19, 6) not null default 0 check (reserved between 0 and 1e12),
   low boolean not null,
+  -- All that has ever come in, transfers aside, and the day of the first move.
+  total_in numeric(26, 6) not null default 0,
+  total_in_value numeric(26) not null default 0,
+  first_moved date,
   changed xid8 not null default pg_current_xact_id(),
   primary key (company_id, item_id),
   foreign key (company_id, item_id) references items,
@@ -79,6 +85,9 @@ create table stock_lots (
   serial_no text,
   expiry date,
   qty numeric(19, 6) not null check (qty >= 0),
+  counted_at timestamptz,
+  -- Indexes name this and not qty, so that most moves rewrite none of them.
+  in_stock boolean not null generated always as (qty > 0) stored,
   serial_in_stock text generated always as (case when qty > 0 then serial_no end) stored,
   primary key (company_id, id),
   constraint stock_lots_name unique nulls not distinct (company_id, item_id, lot_no, serial_no, location_id),
@@ -89,6 +98,11 @@ create table stock_lots (
   constraint stock_lots_serial exclude (company_id with =, item_id with =, serial_in_stock with =)
     where (serial_in_stock is not null) deferrable initially deferred
 ) with (fillfactor = 80);
+create index stock_lots_held on stock_lots (company_id, item_id) where in_stock;
+create index stock_lots_by_location on stock_lots (company_id, location_id, item_id, id) where in_stock;
+create index stock_lots_by_expiry on stock_lots (company_id, expiry, id) where in_stock and expiry is not null;
+create index stock_lots_by_lot_no on stock_lots (company_id, lot_no) where lot_no is not null;
+create index stock_lots_by_serial_no on stock_lots (company_id, serial_no) where serial_no is not null;
 
 create table stock_vouchers (
   company_id uuid not null default current_company(),
@@ -109,6 +123,10 @@ create table stock_vouchers (
   foreign key (company_id, party_id) references parties,
   foreign key (company_id, reverses_id) references stock_vouchers
 );
+create index stock_vouchers_by_date on stock_vouchers (company_id, date, id);
+create index stock_vouchers_by_type on stock_vouchers (company_id, type, date, id);
+create index stock_vouchers_by_number on stock_vouchers (company_id, number);
+create index stock_vouchers_by_party on stock_vouchers (company_id, party_id, date, id) where party_id is not null;
 create index stock_vouchers_by_source on stock_vouchers (company_id, source_id) where source_id is not null;
 create unique index stock_vouchers_reversed_once on stock_vouchers (company_id, reverses_id) where reverses_id is not null;
 create trigger append_only before update or delete on stock_vouchers execute function refuse_change();
@@ -127,6 +145,12 @@ create table stock_moves (
   value bigint not null,
   on_hand_after numeric(19, 6) not null,
   value_after bigint not null,
+  -- Running totals, so that any period's figures are the difference between two moves.
+  total_in numeric(26, 6) not null,
+  total_in_value numeric(26) not null,
+  -- The move that this one reverses, returns or revalues, and what it adds to that move's value.
+  origin_id uuid,
+  origin_value bigint,
   counted_qty numeric(19, 6),
   override_reason text,
   user_id uuid not null,
@@ -136,9 +160,27 @@ create table stock_moves (
   primary key (company_id, id),
   foreign key (company_id, voucher_id) references stock_vouchers deferrable initially deferred,
   foreign key (company_id, lot_id) references stock_lots deferrable initially deferred,
-  check (lot_id is not null or qty = 0)
+  check (lot_id is not null or qty = 0),
+  check ((origin_id is null) = (origin_value is null))
 );
-create index stock_moves_by_item on stock_moves (company_id, item_id, seq);
+create index stock_moves_by_item on stock_moves (company_id, item_id, date, seq);
+create index stock_moves_by_origin on stock_moves (company_id, origin_id) where origin_id is not null;
 create index stock_moves_by_lot on stock_moves (company_id, lot_id, at);
 create index stock_moves_by_voucher on stock_moves (company_id, voucher_id);
 create trigger append_only before update or delete on stock_moves execute function refuse_change();
+
+-- Receipts whose cost a bill has confirmed. They can be returned, but no longer reversed.
+create table settled_receipts (
+  company_id uuid not null default current_company(),
+  move_id uuid not null,
+  source_id uuid not null,
+  primary key (company_id, move_id),
+  foreign key (company_id, move_id) references stock_moves
+);
+
+-- The days on which the expiry alert has gone out.
+create table expiry_alerts (
+  company_id uuid not null default current_company() references companies,
+  date date not null,
+  primary key (company_id, date)
+);

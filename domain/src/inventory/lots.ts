@@ -14,6 +14,11 @@ export const isExpired = (lot: Pick<Lot, 'expiry'>, today: string): boolean =>
 export const usableLots = <L extends Lot>(lots: readonly L[], today: string): L[] =>
   byFirstExpiry(lots.filter((lot) => !isExpired(lot, today)));
 
+export const expiredLots = <L extends Lot>(lots: readonly L[], today: string): L[] =>
+  byFirstExpiry(lots.filter((lot) => isExpired(lot, today)));
+
+export const totalOf = (lots: readonly Pick<Lot, 'qty'>[]): Big => sumDecimals(lots.map((lot) => lot.qty));
+
 export const byFirstExpiry = <L extends Lot>(lots: readonly L[]): L[] =>
   lots.filter((lot) => Big(lot.qty).gt(0)).sort((a, b) => (a.expiry ?? '9999').localeCompare(b.expiry ?? '9999'));
 

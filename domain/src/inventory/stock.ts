@@ -40,6 +40,8 @@ export const purposes = {
   customerReturn: { type: 'receipt', account: 'cogs', label: msg('Khách trả hàng', 'Customer return') },
   output: { type: 'receipt', account: 'wip', label: msg('Nhập thành phẩm', 'Production output') },
   leftovers: { type: 'receipt', account: 'wip', label: msg('Trả vật tư thừa', 'Leftover materials') },
+  revaluation: { type: 'receipt', account: 'unbilled', label: msg('Điều chỉnh giá nhập', 'Cost correction') },
+  supplierReturn: { type: 'issue', account: 'unbilled', label: msg('Trả nhà cung cấp', 'Return to supplier') },
   ownUse: { type: 'issue', account: 'opex', label: msg('Dùng nội bộ', 'Own use') },
   writeOff: { type: 'issue', account: 'cogs', label: msg('Xuất hủy', 'Write-off') },
   sale: { type: 'issue', account: 'cogs', label: msg('Giao hàng', 'Delivery') },

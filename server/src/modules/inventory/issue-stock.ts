@@ -1,77 +1,70 @@
 import { manages } from '@erp/domain/core/access';
-import { dateText, numberText, quantityText } from '@erp/domain/core/format';
-import { decimal, sumDecimals } from '@erp/domain/core/numbers';
-import { notFound, refused } from '@erp/domain/core/refusal';
+import { groupBy } from '@erp/domain/core/collections';
+import { dateText } from '@erp/domain/core/format';
+import { decimal } from '@erp/domain/core/numbers';
+import { found, notFound, refused } from '@erp/domain/core/refusal';
 import { msg } from '@erp/domain/core/text';
-import { byFirstExpiry, isExpired, takeFrom, usableLots } from '@erp/domain/inventory/lots';
-import type { IssueLine } from '@erp/domain/inventory/stock';
-import type Big from 'big.js';
+import { expiredLots, takeFrom, totalOf, usableLots } from '@erp/domain/inventory/lots';
+import type { IssueLine, LotChoice } from '@erp/domain/inventory/stock';
 import type { Ctx } from '../../kernel/context';
-import { lotLabel, requireOneSerial } from './lot-rules';
-import type { DraftMove, Lot, StockBook, StockedItem } from './stock-book';
+import type { Lot } from './item-lots';
+import { lotLabel, nameOfLot, requireOneSerial, tooLittle } from './lot-rules';
+import type { DraftMove, StockBook, StockedItem } from './stock-book';
 
-const m = {
-  lot: msg('Lô {lotNo}', 'Lot {lotNo}'),
-  tooLittle: msg(
-    '{what} còn {quantity}. Hãy nhập từ {most} trở xuống.',
-    '{what} has {quantity}. Enter {most} or fewer.',
-  ),
-  nothing: msg('{what} đã hết hàng ở đây.', '{what} has no stock here.'),
-  expired: msg(
-    '{name} đã hết hạn ngày {expiry}. Chỉ quản lý kho mới được xuất, và phải ghi lý do.',
-    '{name} expired on {expiry}. Only an inventory manager may issue it, with a reason.',
-  ),
-};
+const lotExpired = msg(
+  '{name} đã hết hạn ngày {expiry}. Chỉ quản lý kho mới được xuất, và phải ghi lý do.',
+  '{name} expired on {expiry}. Only an inventory manager may issue it, with a reason.',
+);
 
-const totalOf = (lots: Lot[]) => sumDecimals(lots.map((lot) => lot.qty));
+/** Each lot with what the document may take from it. */
+export const sourcesOf = (book: StockBook, lots: readonly Lot[]) =>
+  lots.map((balance) => ({ balance, expiry: balance.expiry, qty: book.held(balance) }));
 
-function tooLittle(item: StockedItem, most: Big, lotNo?: string | null) {
-  const what = lotNo ? m.lot({ lotNo }) : item.name;
-  const text = most.eq(0)
-    ? m.nothing({ what })
-    : m.tooLittle({ what, quantity: quantityText(most, item.unit), most: numberText(most) });
-  return refused('insufficient_stock', text, { field: 'qty' });
-}
+/** What a line may draw on: in its location or, if it names none, in the first warehouse that can fill it. */
+export function sourcesFor(ctx: Ctx, book: StockBook, item: StockedItem, line: LotChoice & { qty: string }) {
+  const { lotId, lotNo, serialNo, locationId } = line;
+  requireOneSerial(item, Boolean(lotId ?? serialNo), line.qty);
+  if (lotId) return sourcesOf(book, [found(item.lots.withId(lotId), lotLabel)]);
 
-/** The balances that a line may draw on: in its location or, if it names none, in the first location's warehouse. */
-function lotsNamedBy(book: StockBook, item: StockedItem, { lotId, lotNo, serialNo, locationId }: IssueLine): Lot[] {
+  const named = (serialNo ? item.lots.withSerial(serialNo) : item.lots.all).filter(
+    (lot) => !lotNo || lot.lotNo === lotNo,
+  );
+  const name = nameOfLot(line);
+  if (name && !named.length) throw notFound(name);
   const place = book.location(locationId);
-  const isThere = (lot: Lot) =>
-    locationId
-      ? lot.locationId === locationId
-      : serialNo || book.location(lot.locationId).warehouseId === place.warehouseId;
-  const isNamed = (lot: Lot) => (!lotNo || lot.lotNo === lotNo) && (!serialNo || lot.serialNo === serialNo);
-  const named = item.lots.filter((lot) => (lotId ? lot.id === lotId : isNamed(lot)));
-  if (!named.length && (lotId ?? lotNo ?? serialNo)) throw notFound(lotLabel);
-  return lotId ? named : named.filter(isThere);
+  const sources = sourcesOf(book, named);
+  if (locationId) return sources.filter(({ balance }) => balance.locationId === locationId);
+
+  const byWarehouse = groupBy(sources, ({ balance }) => book.location(balance.locationId).warehouseId);
+  const warehouses = [byWarehouse.get(place.warehouseId) ?? [], ...byWarehouse.values()];
+  return (
+    warehouses.find((each) => totalOf(usableLots(each, ctx.today)).gte(line.qty)) ??
+    warehouses.find((each) => totalOf(each).gt(0)) ??
+    []
+  );
 }
 
 /** Takes a quantity at the moving average, from the lot named or else first expiry first. */
 export function issueStock(ctx: Ctx, book: StockBook, line: IssueLine): DraftMove[] {
   const item = book.item(line.itemId);
-  requireOneSerial(item, Boolean(line.lotId ?? line.serialNo), line.qty);
-  const lots = lotsNamedBy(book, item, line);
-  const usable = usableLots(lots, ctx.today);
-  const expired = byFirstExpiry(lots).filter((lot) => isExpired(lot, ctx.today));
+  const sources = sourcesFor(ctx, book, item, line);
+  const usable = usableLots(sources, ctx.today);
+  const expired = expiredLots(sources, ctx.today);
   const overrides = Boolean(line.overrideReason) && ctx.may(manages('inventory'));
 
-  if (totalOf(lots).lt(line.qty)) {
-    throw tooLittle(
-      item,
-      totalOf(overrides || !usable.length ? lots : usable),
-      line.lotId || line.lotNo ? lots[0]?.lotNo : null,
-    );
+  if (totalOf(sources).lt(line.qty)) {
+    const most = totalOf(overrides || !usable.length ? sources : usable);
+    throw tooLittle(item, most, line.lotId ? sources[0]?.balance : line);
   }
   if (totalOf(usable).lt(line.qty) && !overrides) {
-    throw refused('lot_expired', m.expired({ name: item.name, expiry: dateText(expired[0]?.expiry ?? ctx.today) }), {
-      field: 'overrideReason',
-    });
+    const expiry = dateText(expired[0]?.expiry ?? ctx.today);
+    throw refused('lot_expired', lotExpired({ name: item.name, expiry }), { field: 'overrideReason' });
   }
   return takeFrom([...usable, ...expired], line.qty).map(({ lot, qty }) =>
-    book.move(item, lot, {
+    book.move(item, lot.balance, {
       type: 'issue',
       qty: qty.neg(),
-      value: -book.averageValue(item, qty),
+      value: -book.averageValue(item, qty, lot.balance),
       overrideReason: expired.includes(lot) ? line.overrideReason : null,
     }),
   );
@@ -80,8 +73,12 @@ export function issueStock(ctx: Ctx, book: StockBook, line: IssueLine): DraftMov
 /** The lots that would fill a quantity, first expiry first in any warehouse, as lines to issue. */
 export function suggestLots(ctx: Ctx, book: StockBook, itemId: string, quantity: string): IssueLine[] {
   const item = book.item(itemId);
-  const usable = usableLots(item.lots, ctx.today);
-  const lots = [...usable, ...byFirstExpiry(item.lots).filter((lot) => !usable.includes(lot))];
-  if (totalOf(lots).lt(quantity)) throw tooLittle(item, totalOf(usable));
-  return takeFrom(lots, quantity).map(({ lot, qty }) => ({ itemId, lotId: lot.id, qty: decimal(qty) }));
+  const sources = sourcesOf(book, item.lots.all);
+  const usable = usableLots(sources, ctx.today);
+  if (totalOf(sources).lt(quantity)) throw tooLittle(item, totalOf(usable));
+  return takeFrom([...usable, ...expiredLots(sources, ctx.today)], quantity).map(({ lot, qty }) => ({
+    itemId,
+    lotId: lot.balance.id,
+    qty: decimal(qty),
+  }));
 }

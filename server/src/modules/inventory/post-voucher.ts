@@ -3,13 +3,14 @@ import { sumMoney } from '@erp/domain/core/numbers';
 import type { RecordType } from '@erp/domain/core/records';
 import { msg } from '@erp/domain/core/text';
 import { isLow, itemFields } from '@erp/domain/inventory/items';
-import { purposes, type Purpose } from '@erp/domain/inventory/stock';
+import { purposes, type MoveType, type Purpose } from '@erp/domain/inventory/stock';
+import type { StandardAccount } from '@erp/domain/ledger/accounts';
 import type { Ctx } from '../../kernel/context';
 import { nextNumber } from '../../kernel/db/numbers';
 import { insertRows, newId } from '../../kernel/db/rows';
-import { credit, debit, postEntries } from '../ledger/post-entries';
+import { credit, debit, postEntries, type Line } from '../ledger/post-entries';
 import { raiseAlert, type Notice } from '../notifications/notify';
-import type { StockBook, StockedItem } from './stock-book';
+import type { DraftMove, StockBook, StockedItem } from './stock-book';
 
 const m = {
   title: msg('Sắp hết hàng: {name}', 'Low stock: {name}'),
@@ -19,12 +20,17 @@ const m = {
 
 export interface VoucherHeader {
   purpose: Purpose;
-  /** When the goods moved, if not now. */
+  id?: string;
+  /** When the goods moved, if not at the time that the book was opened for. */
   at?: string;
   note?: string;
-  partyId?: string;
+  partyId?: string | null;
   sourceType?: RecordType;
   sourceId?: string;
+  reversesId?: string;
+  /** These two follow from the purpose, except on a reversal or a cost correction. */
+  type?: MoveType;
+  account?: StandardAccount;
 }
 
 function lowStockNotice(item: StockedItem): Notice {
@@ -36,20 +42,31 @@ function lowStockNotice(item: StockedItem): Notice {
   return { title: m.title(item), body: m.body({ onHand }), detail, refType: 'item', refId: item.id };
 }
 
+/** What came in and what went out stand on separate lines, so the stock account's totals are the stock report's. */
+function journalLines(moves: DraftMove[], account: StandardAccount, partyId?: string | null): Line[] {
+  const values = moves.filter((move) => move.type !== 'transfer').map((move) => move.value);
+  const traded = moves.filter((move) => move.type === 'receipt' || move.type === 'issue');
+  const onAccount = sumMoney(traded.map((move) => move.originValue ?? move.value));
+  return [
+    debit('stock', sumMoney(values.filter((value) => value > 0))),
+    debit('stock', sumMoney(values.filter((value) => value < 0))),
+    credit(account, onAccount, {
+      category: account === 'opex' ? 'supplies' : undefined,
+      partyId: account === 'unbilled' ? partyId : undefined,
+    }),
+    credit('cogs', sumMoney(values) - onAccount),
+  ];
+}
+
 /** Posts the book's moves as one voucher, with its journal entry and any low-stock alerts. */
 export async function postVoucher(ctx: Ctx, book: StockBook, header: VoucherHeader) {
-  const { type, account } = purposes[header.purpose];
-  const stamp = { userId: ctx.user.id, at: header.at && header.at < ctx.now ? header.at : ctx.now, date: ctx.today };
-  const voucher = { id: newId(), number: await nextNumber(ctx.db, type), type, ...header, ...stamp };
-  const moves = book.moves
-    .splice(0)
-    .map((move) => ({ ...move, ...stamp, voucherId: voucher.id, clientId: ctx.clientId }));
-
-  const value = sumMoney(moves.map((move) => move.value));
-  const lines = [
-    debit('stock', value),
-    credit(account, value, { category: account === 'opex' ? 'supplies' : undefined }),
-  ];
+  const usual = purposes[header.purpose];
+  const { id = newId(), type = usual.type, account = usual.account, at = book.at, ...rest } = header;
+  const stamp = { userId: ctx.user.id, date: ctx.today };
+  const number = await nextNumber(ctx.db, type);
+  const voucher = { ...rest, ...stamp, id, type, number, at: at < ctx.now ? at : ctx.now };
+  const moves = book.moves.splice(0).map((move) => ({ ...move, ...stamp, voucherId: id, clientId: ctx.clientId }));
+  const lines = journalLines(moves, account, header.partyId);
   const crossed = [...book.items.values()].filter(
     (item) => isLow(item, item.onHand) && !isLow(item, item.openingOnHand),
   );
@@ -58,9 +75,7 @@ export async function postVoucher(ctx: Ctx, book: StockBook, header: VoucherHead
     book.save(),
     insertRows(ctx.db, 'stockVouchers', [voucher]),
     insertRows(ctx.db, 'stockMoves', moves),
-    postEntries(ctx, [
-      { sourceType: 'voucher', sourceId: voucher.id, reference: voucher.number, memo: header.note, lines },
-    ]),
+    postEntries(ctx, [{ sourceType: 'voucher', sourceId: id, reference: number, memo: header.note, lines }]),
     raiseAlert(ctx, 'lowStock', ...crossed.map(lowStockNotice)),
   ]);
   return { ...voucher, moves };

@@ -5,7 +5,7 @@ import { fold, msg } from '@erp/domain/core/text';
 import { barcodeKey, isLow, itemDraft, type Item } from '@erp/domain/inventory/items';
 import type { Ctx } from '../../kernel/context';
 import { anyOf, guardedBy, insertRows, newId, upsertRows } from '../../kernel/db/rows';
-import { lockItems } from './stock-book';
+import { lockItems } from './load-stock';
 import type { ItemRecord } from './tables';
 
 const m = {

@@ -3,43 +3,27 @@ import { decimal, MAX_MONEY, MAX_QUANTITY, shareOf } from '@erp/domain/core/numb
 import { found, overLimit } from '@erp/domain/core/refusal';
 import { isLow, itemLabel } from '@erp/domain/inventory/items';
 import { availableOf } from '@erp/domain/inventory/lots';
-import { locationLabel, type LotChoice } from '@erp/domain/inventory/stock';
+import { locationLabel } from '@erp/domain/inventory/stock';
 import Big from 'big.js';
 import type { Selectable } from 'kysely';
 import type { Ctx } from '../../kernel/context';
-import { anyOf, newId, upsertRows } from '../../kernel/db/rows';
+import { newId, upsertRows } from '../../kernel/db/rows';
 import type { Tables } from '../../kernel/db/tables';
-import { itemsOf } from './read-items';
+import { ItemLots, type Lot } from './item-lots';
+import { loadLaterCounts, loadLots, lockItems, type LaterCount, type NamedStock } from './load-stock';
 import type { ItemRecord } from './tables';
 
-export type Lot = Tables['stockLots'];
-
-export interface StockedItem extends ItemRecord {
-  onHand: string;
-  value: number;
-  reserved: string;
+export interface StockedItem extends ItemRecord, Omit<Selectable<Tables['itemStock']>, 'itemId' | 'low'> {
   /** Before this document, against which the low-stock crossing is judged. */
   readonly openingOnHand: string;
-  /** Those with stock, and the empty ones that the document names. */
-  lots: Lot[];
+  readonly lots: ItemLots;
 }
 
-type Move = Selectable<Tables['stockMoves']>;
-export type DraftMove = Pick<
-  Move,
-  'id' | 'type' | 'itemId' | 'lotId' | 'qty' | 'value' | 'onHandAfter' | 'valueAfter' | 'countedQty' | 'overrideReason'
->;
+export type DraftMove = Omit<Selectable<Tables['stockMoves']>, 'seq' | 'voucherId' | 'userId' | 'clientId' | 'date'>;
 
-/** Locks in id order, so that documents naming the same items never deadlock. Lock the document's own row first. */
-export async function lockItems(ctx: Ctx, itemIds: readonly string[]) {
-  if (!itemIds.length) return [];
-  return itemsOf(ctx)
-    .select(['value', 'reserved'])
-    .where('items.id', '=', anyOf(itemIds))
-    .orderBy('items.id')
-    .forNoKeyUpdate()
-    .execute();
-}
+/** `qty` and `value` are negative when stock leaves. */
+export type Change = Pick<DraftMove, 'type' | 'value'> &
+  Partial<Pick<DraftMove, 'countedQty' | 'overrideReason' | 'originId' | 'originValue'>> & { qty: Big.BigSource };
 
 /** The locked items of one document. Its moves are worked out here, in memory, and written together. */
 export class StockBook {
@@ -49,37 +33,29 @@ export class StockBook {
 
   private constructor(
     private readonly ctx: Ctx,
+    /** When the goods moved. */
+    readonly at: string,
     readonly items: ReadonlyMap<string, StockedItem>,
     private readonly locations: ReadonlyMap<string, { id: string; warehouseId: string }>,
+    private readonly laterCounts: ReadonlyMap<Lot, LaterCount>,
   ) {}
 
-  static async open(ctx: Ctx, lines: readonly (LotChoice & { itemId: string })[]): Promise<StockBook> {
-    const named = (key: keyof LotChoice | 'itemId') => unique(lines.flatMap((line) => line[key] ?? []));
+  static async open(ctx: Ctx, lines: readonly NamedStock[], happenedAt = ctx.now): Promise<StockBook> {
+    const at = happenedAt < ctx.now ? happenedAt : ctx.now;
     const [items, locations] = await Promise.all([
-      lockItems(ctx, named('itemId')),
+      lockItems(ctx, unique(lines.map((line) => line.itemId))),
       ctx.db.selectFrom('locations').select(['id', 'warehouseId']).orderBy('seq').execute(),
     ]);
     // Only once the locks are held, or the balances could be those from before a rival's commit.
-    const lots = await ctx.db
-      .selectFrom('stockLots')
-      .select(['id', 'itemId', 'locationId', 'lotNo', 'serialNo', 'expiry', 'qty'])
-      .where('itemId', '=', anyOf(named('itemId')))
-      .where((eb) =>
-        eb.or([
-          eb('qty', '>', '0'),
-          eb('lotNo', 'is', null).and('serialNo', 'is', null),
-          eb('id', '=', anyOf(named('lotId'))),
-          eb('lotNo', '=', anyOf(named('lotNo'))),
-          eb('serialNo', '=', anyOf(named('serialNo'))),
-        ]),
-      )
-      .execute();
-    const lotsByItem = groupBy(
-      lots.sort((a, b) => (a.id < b.id ? -1 : 1)),
-      (lot) => lot.itemId,
-    );
-    const stocked = items.map((item) => ({ ...item, openingOnHand: item.onHand, lots: lotsByItem.get(item.id) ?? [] }));
-    return new StockBook(ctx, indexById(stocked), indexById(locations));
+    const lots = await loadLots(ctx, lines, at);
+    const laterCounts = await loadLaterCounts(ctx, at < ctx.now ? lots : [], at);
+    const lotsByItem = groupBy(lots, (lot) => lot.itemId);
+    const stocked = items.map((item) => ({
+      ...item,
+      openingOnHand: item.onHand,
+      lots: new ItemLots(item.id, lotsByItem.get(item.id)),
+    }));
+    return new StockBook(ctx, at, indexById(stocked), indexById(locations), laterCounts);
   }
 
   item(id: string): StockedItem {
@@ -91,54 +67,77 @@ export class StockBook {
     return found(id ? this.locations.get(id) : this.locations.values().next().value, locationLabel);
   }
 
-  /** The balance of a lot in a location, begun at 0 if there is none yet. */
-  lotAt(item: StockedItem, wanted: Pick<Lot, 'locationId' | 'lotNo' | 'serialNo' | 'expiry'>): Lot {
-    const { locationId, lotNo, serialNo, expiry } = wanted;
-    let lot = item.lots.find(
-      (each) => each.locationId === locationId && each.lotNo === lotNo && each.serialNo === serialNo,
-    );
-    if (!lot) item.lots.push((lot = { id: newId(), itemId: item.id, locationId, lotNo, serialNo, expiry, qty: '0' }));
-    return lot;
+  /** What this document may take from a lot: its balance or, if it has been counted since, its balance before that. */
+  held(lot: Lot): string {
+    const count = this.laterCounts.get(lot);
+    return count ? decimal(count.before) : lot.qty;
   }
 
   available(item: StockedItem): Big {
-    return availableOf(item.lots, item.reserved, this.ctx.today);
+    return availableOf(item.lots.all, item.reserved, this.ctx.today);
   }
 
-  /** What a quantity is worth at the moving average. All of the stock is worth exactly all of the value. */
-  averageValue(item: StockedItem, qty: Big.BigSource): number {
-    return item.onHand === '0' ? 0 : shareOf(item.value, qty, item.onHand);
+  /**
+   * What a quantity is worth at the moving average. All of the stock is worth exactly all of the value.
+   * Where a later count of the lot left nothing to average, that count's own cost serves.
+   */
+  averageValue(item: StockedItem, qty: Big.BigSource, lot?: Lot): number {
+    if (item.onHand !== '0') return shareOf(item.value, qty, item.onHand);
+    const count = lot && this.laterCounts.get(lot);
+    return count && count.qty !== '0' ? shareOf(count.value, qty, count.qty) : 0;
   }
 
   /** A negative quantity frees what was reserved. */
   reserve(item: StockedItem, qty: Big.BigSource): void {
     item.reserved = decimal(Big(item.reserved).plus(qty));
+    if (Big(item.reserved).gt(MAX_QUANTITY)) throw overLimit();
   }
 
-  /** `qty` and `value` are negative when stock leaves. Without a lot it only corrects the value. */
-  move(
-    item: StockedItem,
-    lot: Lot | null,
-    move: Pick<DraftMove, 'type' | 'value'> &
-      Partial<Pick<DraftMove, 'countedQty' | 'overrideReason'>> & { qty: Big.BigSource },
-  ): DraftMove {
-    item.onHand = decimal(Big(item.onHand).plus(move.qty));
-    item.value += move.value;
+  /** Without a lot it only corrects the value. A move that a count has already seen comes with its offset. */
+  move(item: StockedItem, lot: Lot | null, change: Change): DraftMove {
+    const count = lot && this.laterCounts.get(lot);
+    const qty = Big(change.qty);
+    if (!count || qty.eq(0)) return this.apply(item, lot, change, this.at);
+
+    count.before = count.before.plus(qty);
+    const offset = () =>
+      this.apply(item, lot, { type: 'count_adjust', qty: qty.neg(), value: -change.value }, count.at);
+    // Whichever of the two adds stock goes first, so that no balance dips below zero.
+    if (qty.lt(0)) offset();
+    const drafted = this.apply(item, lot, change, this.at);
+    if (qty.gt(0)) offset();
+    return drafted;
+  }
+
+  private apply(item: StockedItem, lot: Lot | null, change: Change, at: string): DraftMove {
+    const qty = Big(change.qty);
+    item.onHand = decimal(qty.plus(item.onHand));
+    item.value += change.value;
     if (item.value > MAX_MONEY || Big(item.onHand).gt(MAX_QUANTITY)) throw overLimit();
+    item.firstMoved ??= this.ctx.today;
+    if (change.type !== 'transfer') {
+      if (qty.gt(0)) item.totalIn = decimal(qty.plus(item.totalIn));
+      if (change.value > 0) item.totalInValue = decimal(Big(item.totalInValue).plus(change.value));
+    }
     if (lot) {
-      lot.qty = decimal(Big(lot.qty).plus(move.qty));
+      lot.qty = decimal(qty.plus(lot.qty));
       this.changedLots.add(lot);
     }
-    const after = { onHandAfter: item.onHand, valueAfter: item.value };
     const drafted = {
       id: newId(),
       itemId: item.id,
       lotId: lot?.id ?? null,
       countedQty: null,
       overrideReason: null,
-      ...move,
-      qty: decimal(move.qty),
-      ...after,
+      originId: null,
+      originValue: null,
+      ...change,
+      qty: decimal(qty),
+      at,
+      onHandAfter: item.onHand,
+      valueAfter: item.value,
+      totalIn: item.totalIn,
+      totalInValue: item.totalInValue,
     };
     this.moves.push(drafted);
     return drafted;
@@ -147,8 +146,8 @@ export class StockBook {
   /** Writes the balances. `postVoucher` calls it; call it yourself only when nothing but reservations changed. */
   async save(): Promise<void> {
     const stock = [...this.items.values()].map((item) => {
-      const { id: itemId, onHand, value, reserved } = item;
-      return { itemId, onHand, value, reserved, low: isLow(item, onHand) };
+      const { id: itemId, onHand, value, reserved, totalIn, totalInValue, firstMoved } = item;
+      return { itemId, onHand, value, reserved, totalIn, totalInValue, firstMoved, low: isLow(item, onHand) };
     });
     await Promise.all([
       upsertRows(this.ctx.db, 'itemStock', stock, ['itemId']),

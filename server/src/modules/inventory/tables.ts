@@ -10,6 +10,8 @@ declare module '../../kernel/db/tables' {
     warehouses: { id: string; name: string };
     locations: { id: string; seq: GeneratedAlways<number>; warehouseId: string; code: string };
     items: ItemRecord & { searchText: string };
+    settledReceipts: { moveId: string; sourceId: string };
+    expiryAlerts: { date: string };
     itemCodes: { code: string; itemId: string };
     itemStock: {
       itemId: string;
@@ -17,6 +19,9 @@ declare module '../../kernel/db/tables' {
       value: Generated<number>;
       reserved: Generated<string>;
       low: boolean;
+      totalIn: Generated<string>;
+      totalInValue: Generated<string>;
+      firstMoved: string | null;
     };
     stockLots: {
       id: string;
@@ -26,6 +31,7 @@ declare module '../../kernel/db/tables' {
       serialNo: string | null;
       expiry: string | null;
       qty: string;
+      countedAt: string | null;
     };
     stockVouchers: {
       id: string;
@@ -52,6 +58,10 @@ declare module '../../kernel/db/tables' {
       value: number;
       onHandAfter: string;
       valueAfter: number;
+      totalIn: string;
+      totalInValue: string;
+      originId: string | null;
+      originValue: number | null;
       countedQty: string | null;
       overrideReason: string | null;
       userId: string;
