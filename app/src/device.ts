@@ -1,3 +1,4 @@
+import type { DocumentType } from '@erp/domain/files/entities';
 import { createContext, use, type ComponentType } from 'react';
 import type { ClientDevice } from './data/client-device';
 
@@ -38,6 +39,11 @@ export interface Device extends ClientDevice {
   signal(outcome: 'good' | 'bad'): void;
   /** Opens the system's own picker when it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
+  /** A shrunk JPEG without metadata, or undefined if the person backs out. It fails for a file that is no picture. */
+  pickPhoto(source: 'camera' | 'library'): Promise<DeviceFile | undefined>;
+  /** False in a browser, whose one chooser offers the camera too. */
+  hasCameraApp: boolean;
+  pickDocument(types: readonly DocumentType[]): Promise<DeviceFile | undefined>;
   /** The share sheet on a phone, a download in a browser. */
   share(file: DeviceFile): Promise<void>;
   /** A page cannot open the browser's settings. */

@@ -1,10 +1,12 @@
 import type { Ports } from '../src/ports';
 import type { ProductionSettings } from '../src/settings';
+import { diskFiles } from './disk-files';
 import { smtpMail } from './smtp-mail';
 
 export function productionPorts(settings: ProductionSettings): Ports {
   return {
     clock: { now: () => new Date() },
     mail: smtpMail(settings.SMTP_URL, settings.MAIL_FROM),
+    files: diskFiles(settings.FILES_DIR),
   };
 }

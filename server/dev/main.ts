@@ -1,3 +1,5 @@
+import { fileURLToPath } from 'node:url';
+import { diskFiles } from '../adapters/disk-files';
 import { listenSettings, readSettings } from '../src/settings';
 import { exitWithAdvice } from '../src/start-error';
 import { localDatabaseUrl } from './databases';
@@ -5,12 +7,14 @@ import { seedDemo } from './demo/seed-demo';
 import { openDevDatabase, seedOnce } from './dev-database';
 import { addDevRoutes } from './dev-routes';
 import { createStandInServer } from './stand-in-server';
+import { createStandIns } from './stand-ins';
 import { addWebDevServer } from './web-dev-server';
 
 async function start() {
   const { HOST, PORT } = readSettings(listenSettings, process.env);
   const databaseUrl = await openDevDatabase(localDatabaseUrl());
-  const server = await createStandInServer(databaseUrl);
+  const files = diskFiles(fileURLToPath(new URL('../../.data/files', import.meta.url)));
+  const server = await createStandInServer(databaseUrl, {}, createStandIns(files));
   addDevRoutes(server);
   await addWebDevServer(server.http, HOST);
 

@@ -52,6 +52,14 @@ export class Person {
     return reply.json();
   }
 
+  async upload(name: string, bytes: Buffer, contentType = 'application/octet-stream'): Promise<Output<'files/upload'>> {
+    const reply = await this.post(`files/upload?name=${encodeURIComponent(name)}`, bytes, {
+      'content-type': contentType,
+    });
+    if (reply.statusCode !== 200) throw new CallFailed(reply.statusCode, reply.json(), 'files/upload');
+    return reply.json();
+  }
+
   async found(input: Input<'company/create'>): Promise<Person> {
     await this.call('company/create', input);
     return this.identify();

@@ -1,4 +1,4 @@
-import type { Clock, Mail, MailSender, Ports } from '../src/ports';
+import type { Clock, FileStore, Mail, MailSender, Ports } from '../src/ports';
 
 const MAILS_KEPT = 1000;
 
@@ -37,10 +37,21 @@ export class SettableClock implements Clock {
   }
 }
 
-export const createStandIns = () =>
+export class MemoryFiles implements FileStore {
+  readonly stored = new Map<string, Uint8Array>();
+
+  write = async (name: string, bytes: Uint8Array) => void this.stored.set(name, bytes);
+
+  read = async (name: string) => this.stored.get(name) ?? Promise.reject(new Error(`No file is stored as ${name}`));
+
+  remove = async (name: string) => void this.stored.delete(name);
+}
+
+export const createStandIns = (files: FileStore = new MemoryFiles()) =>
   ({
     clock: new SettableClock(),
     mail: new Mailbox(),
+    files,
   }) satisfies Ports;
 
 export type StandIns = ReturnType<typeof createStandIns>;

@@ -1,7 +1,9 @@
 import type { Handlers } from './kernel/handlers';
+import type { ApprovalKinds } from './modules/approvals/kinds';
 import { approvals } from './modules/approvals/module';
 import { requests } from './modules/requests/module';
 import { files } from './modules/files/module';
+import type { FileSources } from './modules/files/read-file';
 import { attendance } from './modules/attendance/module';
 import { production } from './modules/production/module';
 import { ledger } from './modules/ledger/module';
@@ -14,10 +16,20 @@ import { parties } from './modules/parties/module';
 import { sales } from './modules/sales/module';
 import { setup } from './modules/setup/module';
 
+/** What a decision sets off, and what its detail shows. */
+const approvalKinds: ApprovalKinds = {};
+
+const fileSources: FileSources = {
+  request: ['approvals/forRecord'],
+  invoice: ['approvals/forRecord'],
+  attendance: [],
+  user: [],
+};
+
 const modules = [
-  approvals,
+  approvals(approvalKinds),
   requests,
-  files,
+  files(fileSources),
   attendance,
   production,
   ledger,

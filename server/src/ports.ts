@@ -14,7 +14,16 @@ export interface Clock {
   now(): Date;
 }
 
+/** Keeps bytes under names such as `a/b/c`. They arrive encrypted. */
+export interface FileStore {
+  write(name: string, bytes: Uint8Array): Promise<void>;
+  read(name: string): Promise<Uint8Array>;
+  /** Succeeds when there is nothing to remove. */
+  remove(name: string): Promise<void>;
+}
+
 export interface Ports {
   clock: Clock;
   mail: MailSender;
+  files: FileStore;
 }

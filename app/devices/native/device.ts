@@ -8,6 +8,7 @@ import { inTurns } from '../../src/data/client-device';
 import type { Device, DeviceFile } from '../../src/device';
 import { camera, ScannerView } from './camera';
 import { DatePicker } from './date-picker';
+import { pickDocument, pickPhoto } from './pick-files';
 import { encryptedStore, secrets } from './storage';
 
 async function share({ name, contentType, bytes }: DeviceFile) {
@@ -47,6 +48,9 @@ export const nativeDevice: Device = {
   ScannerView,
   signal: (outcome) => Vibration.vibrate(outcome === 'good' ? 40 : [0, 120, 80, 120]),
   DatePicker,
+  pickPhoto,
+  hasCameraApp: true,
+  pickDocument,
   share,
   openSettings: () => void Linking.openSettings(),
 };

@@ -2,6 +2,7 @@ import { lazy } from 'react';
 import type { Device, DeviceFile } from '../../src/device';
 import { camera } from './camera';
 import { DatePicker } from './date-picker';
+import { pickDocument, pickPhoto } from './pick-files';
 import { signal } from './signal';
 import { browserStore } from './storage';
 
@@ -52,5 +53,8 @@ export const webDevice: Device = {
   ScannerView: lazy(() => import('./scanner-view')),
   signal,
   DatePicker,
+  pickPhoto,
+  hasCameraApp: false,
+  pickDocument,
   share: download,
 };
