@@ -1,24 +1,21 @@
-import { fileURLToPath } from 'node:url';
-import { productionPorts } from './adapters/production-ports';
-import { createServer } from './src/create-server';
-import { migrate } from './src/kernel/db/migrate';
-import { addWebApp } from './src/kernel/http/web-app';
+import cluster from 'node:cluster';
+import { pino } from 'pino';
 import { productionSettings, readSettings } from './src/settings';
-import { exitWithAdvice } from './src/start-error';
+import { exitWithAdvice, problemText } from './src/start-error';
+import { supervise } from './supervise';
 
 async function start() {
   const settings = readSettings(productionSettings, process.env);
-  await migrate(settings.DATABASE_URL);
-  const server = await createServer({
-    databaseUrl: settings.DATABASE_URL,
-    secretKey: settings.SECRET_KEY,
-    founderEmails: settings.FOUNDER_EMAILS,
-    ports: productionPorts(settings),
-    report: (error, where) => console.error(where, error),
-  });
-  await addWebApp(server.http, fileURLToPath(new URL('dist', import.meta.resolve('@erp/app/package.json'))));
-  console.log(`Erp System is at ${await server.http.listen({ host: settings.HOST, port: settings.PORT })}`);
-  server.jobs.start();
+  const log = pino({ level: settings.LOG_LEVEL });
+  // Each process loads only the part that it runs.
+  const serve = async () => (await import('./serve')).serve(settings, log);
+  if (cluster.isWorker) return void process.send?.({ address: await serve() });
+
+  await (await import('./src/kernel/db/migrate')).migrate(settings.DATABASE_URL);
+  const address = await (settings.WORKERS > 1 ? supervise(settings.WORKERS, log) : serve());
+  log.info({ address }, `Erp System is at ${address}`);
 }
 
-start().catch(exitWithAdvice);
+start().catch((error: unknown) =>
+  cluster.isWorker ? process.send?.({ problem: problemText(error) }, () => process.exit(1)) : exitWithAdvice(error),
+);

@@ -4,6 +4,7 @@ import { StatusBar, useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Client } from './data/client';
+import type { Monitor } from './data/monitor';
 import { ClientContext, MemberContext, useClient } from './data/use-client';
 import { DeviceContext, type Device } from './device';
 import { SignInScreen, type SignInAsideProps } from './features/identity/sign-in-screen';
@@ -15,6 +16,7 @@ import { useColors } from './ui/theme';
 
 interface Props {
   device: Device;
+  monitor?: Monitor;
   /** Shown under the sign-in form. */
   SignInAside?: ComponentType<SignInAsideProps>;
 }
@@ -35,8 +37,8 @@ function Gate({ SignInAside }: Pick<Props, 'SignInAside'>) {
   );
 }
 
-export function App({ device, SignInAside }: Props) {
-  const [client] = useState(() => new Client(device));
+export function App({ device, monitor, SignInAside }: Props) {
+  const [client] = useState(() => new Client(device, monitor));
   const language = useStore(client.session.state, (state) => state.language);
 
   useEffect(() => {

@@ -1,6 +1,7 @@
 import type * as z from 'zod';
 import type { Operation } from './core/operation';
 import type { Page } from './core/schemas';
+import { adminContract } from './admin/contract';
 import { approvalsContract } from './approvals/contract';
 import { requestsContract } from './requests/contract';
 import { filesContract } from './files/contract';
@@ -18,6 +19,7 @@ import { setupContract } from './setup/contract';
 
 /** Every operation, by its path. Routes, subscriptions, the API description, the client and forms all follow from it. */
 export const contract = {
+  ...adminContract,
   ...approvalsContract,
   ...requestsContract,
   ...filesContract,

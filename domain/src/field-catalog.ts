@@ -8,11 +8,15 @@ function fieldsTagged(side: 'input' | 'output', kind: Tag['kind']): Field[] {
   return unique(tags.filter((tag) => tag.kind === kind).flatMap((tag) => tag.fields));
 }
 
+let catalog: (Field & { accesses: FieldAccess[] })[] | undefined;
+
 /** The fields that take rules, read off the contract, so that no rule can be set that the server would not enforce. */
-export function fieldCatalog(): (Field & { accesses: FieldAccess[] })[] {
+export function fieldCatalog() {
+  if (catalog) return catalog;
   const hideable = fieldsTagged('output', 'reveals');
-  return unique([...fieldsTagged('input', 'writes'), ...hideable]).map((field) => ({
+  catalog = unique([...fieldsTagged('input', 'writes'), ...hideable]).map((field) => ({
     ...field,
     accesses: hideable.includes(field) ? ['hidden', 'read', 'write'] : ['read', 'write'],
   }));
+  return catalog;
 }

@@ -60,6 +60,7 @@ create table commands (
   user_id uuid not null,
   operation text not null,
   record_id uuid,
+  record_name text,
   input json not null,
   at timestamptz not null,
   refused boolean not null,

@@ -1,7 +1,7 @@
 import Fastify, { type FastifyServerOptions } from 'fastify';
 import { AccessTokens } from './kernel/access-tokens';
 import { Changes } from './kernel/changes';
-import type { Services } from './kernel/context';
+import type { Deployment, Services } from './kernel/context';
 import { createPool } from './kernel/db/pool';
 import { addApiRoutes, MAX_BODY_BYTES } from './kernel/http/api-routes';
 import { JobRunner } from './kernel/job-runner';
@@ -9,44 +9,34 @@ import { Keys } from './kernel/keys';
 import { LiveQueries } from './kernel/live-queries';
 import { Pipeline } from './kernel/pipeline';
 import { handlers, jobs } from './modules';
+import type { Monitor } from './monitor';
 import type { Ports } from './ports';
 
-export interface ServerOptions {
+export interface ServerOptions extends Deployment, Monitor {
   /** A database that has been migrated. */
   databaseUrl: string;
   secretKey: string;
-  founderEmails: readonly string[];
   ports: Ports;
-  report: Services['report'];
   http?: FastifyServerOptions;
 }
 
 /** Builds a server that is ready to listen. The entry point adds its own routes, starts the jobs and listens. */
-export async function createServer({
-  databaseUrl,
-  secretKey,
-  founderEmails,
-  ports,
-  report,
-  ...options
-}: ServerOptions) {
+export async function createServer({ databaseUrl, secretKey, http: httpOptions, ...given }: ServerOptions) {
   const pool = createPool(databaseUrl);
   const keys = new Keys(secretKey);
   const changes = new Changes(pool, databaseUrl);
   const services: Services = {
     pool,
-    ports,
+    ...given,
     keys,
     changes,
-    founderEmails,
-    report,
-    tokens: new AccessTokens(keys, ports.clock, pool),
+    tokens: new AccessTokens(keys, given.ports.clock, pool),
   };
   const pipeline = new Pipeline(services, handlers);
   const live = new LiveQueries(pipeline, changes);
   const jobRunner = new JobRunner(services, jobs);
 
-  const http = Fastify({ bodyLimit: MAX_BODY_BYTES, ...options.http });
+  const http = Fastify({ bodyLimit: MAX_BODY_BYTES, return503OnClosing: false, ...httpOptions });
   await Promise.all([addApiRoutes(http, services, pipeline, live), changes.listen()]);
 
   async function close() {

@@ -15,6 +15,7 @@ import { notifications } from './modules/notifications/module';
 import { parties } from './modules/parties/module';
 import { sales } from './modules/sales/module';
 import { setup } from './modules/setup/module';
+import { admin } from './modules/admin/module';
 
 /** What a decision sets off, and what its detail shows. */
 const approvalKinds: ApprovalKinds = {};
@@ -41,6 +42,7 @@ const modules = [
   parties,
   sales,
   setup,
+  admin,
 ] as const;
 
 type Merged<Parts> = Parts extends readonly [{ handlers: infer First }, ...infer Rest] ? First & Merged<Rest> : unknown;

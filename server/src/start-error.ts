@@ -5,6 +5,8 @@ function adviceFor(error: Error & { code?: string; address?: string; port?: numb
   if (error instanceof StartError) return error.message;
   if (error.code === 'EADDRINUSE') return `Port ${error.port} is in use. Stop what is using it, or set PORT.`;
   if (error.code === 'EADDRNOTAVAIL') return `This machine has no address ${error.address}. Correct HOST.`;
+  if (error.code?.startsWith('ERR_OSSL'))
+    return `A certificate or key cannot be used (${error.message}). Check TLS_CERT_FILE and TLS_KEY_FILE.`;
   if (error.code === '28P01' || /password must be/.test(error.message)) {
     return 'PostgreSQL wants the right password. Set DATABASE_URL=postgres://user:password@host:5432/database.';
   }
@@ -23,7 +25,11 @@ function adviceFor(error: Error & { code?: string; address?: string; port?: numb
   return undefined;
 }
 
+/** What to do about a failed start or, for a failure that nobody foresaw, its stack. */
+export const problemText = (error: unknown): string =>
+  (error instanceof Error && (adviceFor(error) ?? error.stack)) || String(error);
+
 export function exitWithAdvice(error: unknown): never {
-  console.error((error instanceof Error && adviceFor(error)) || error);
+  console.error(problemText(error));
   process.exit(1);
 }

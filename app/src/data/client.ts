@@ -10,6 +10,7 @@ import {
 import { createStore } from 'zustand/vanilla';
 import { readJson, type ClientDevice } from './client-device';
 import { Live } from './live';
+import type { Monitor } from './monitor';
 import { Outbox, type Queueing, type Written } from './outbox';
 import { ReadCache } from './read-cache';
 import { Session, type Me } from './session';
@@ -30,8 +31,12 @@ export class Client {
   private following: Promise<void> = Promise.resolve();
   private owner?: string | null = null;
 
-  constructor(private readonly device: ClientDevice) {
+  constructor(
+    private readonly device: ClientDevice,
+    readonly monitor?: Monitor,
+  ) {
     this.session = new Session(device);
+    this.session.transport.onAnswered = monitor?.trace;
     this.cache = new ReadCache(device.storage.cache);
     this.live = new Live(device, this.session, () => void this.refreshMe().catch(() => {}));
     this.outbox = new Outbox(device, this.session, () => this.readAgain());
@@ -116,6 +121,7 @@ export class Client {
   private follow(): Promise<void> {
     const step = async () => {
       const { me } = this.session;
+      if (me?.monitoring) this.monitor?.start({ ...me.monitoring, companyId: me.company?.id });
       if (ownerOf(me) !== this.owner) {
         if (me?.email !== this.state.getState().me?.email) this.state.setState({ me: undefined });
         await this.openStorage((this.owner = ownerOf(me)));

@@ -42,6 +42,7 @@ export class Transport {
   readonly state = createStore(() => ({ isOnline: true }));
   /** What to add to the device's clock to get the server's. */
   clockError = 0;
+  onAnswered?: (name: OperationName, sentAt: number) => void;
 
   constructor(
     private readonly device: ClientDevice,
@@ -78,6 +79,7 @@ export class Transport {
       this.readClock(response, sentAt);
       const body = await bodyOf(response);
       this.setOnline(true);
+      this.onAnswered?.(name, sentAt);
       if (!response.ok) throw new ApiError(response.status, body as Failure);
       return body;
     } catch (error) {

@@ -2,7 +2,8 @@ import { msg } from '@erp/domain/core/text';
 import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, Suspense, useMemo, type ReactNode } from 'react';
-import { useMember } from '../data/use-client';
+import type { Client } from '../data/client';
+import { ClientContext, useMember } from '../data/use-client';
 import { words } from '../ui/language';
 import { Empty, Skeleton } from '../ui/states';
 import { useFeatures, type Link, type SlotName } from './routes';
@@ -20,9 +21,14 @@ const m = {
 };
 
 class CrashGuard extends Component<{ fallback(retry: () => void): ReactNode; children: ReactNode }> {
+  static override contextType = ClientContext;
   override state = { hasCrashed: false };
 
   static getDerivedStateFromError = () => ({ hasCrashed: true });
+
+  override componentDidCatch(error: unknown) {
+    (this.context as Client).monitor?.report(error);
+  }
 
   override render() {
     return this.state.hasCrashed

@@ -1,3 +1,4 @@
+import { adminFeature, auditFeature } from '../features/admin/feature';
 import { approvalsFeature } from '../features/approvals/feature';
 import { attendanceFeature } from '../features/attendance/feature';
 import { requestsFeature } from '../features/requests/feature';
@@ -15,6 +16,7 @@ import type { Feature } from '../kit/routes';
 /** In the order of their menu entries. */
 const all: Feature[] = [
   homeFeature,
+  adminFeature,
   approvalsFeature,
   attendanceFeature,
   moreFeature,
@@ -27,6 +29,7 @@ const all: Feature[] = [
   financeFeature,
   partiesFeature,
   identityFeature,
+  auditFeature,
 ];
 
 export const features: Required<Feature> = {

@@ -1,10 +1,10 @@
 import * as z from 'zod';
 import { worksIn } from '../core/access';
 import { command, query } from '../core/operation';
-import { byId, email, listInput, name, nothing, pageOf, saveOf, text } from '../core/schemas';
+import { byId, email, id, instant, listInput, name, nothing, pageOf, saveOf, text } from '../core/schemas';
 import { languages, msg } from '../core/text';
 import { failsWith } from '../core/validation';
-import { company, user, userDraft } from './entities';
+import { company, companyDraft, user, userDraft } from './entities';
 import { role, roleDraft } from './roles';
 
 const signInCode = text(20).refine(
@@ -12,7 +12,7 @@ const signInCode = text(20).refine(
   failsWith(msg('Mã gồm 6 chữ số', 'The code has 6 digits')),
 );
 const tokens = z.object({ accessToken: z.string(), refreshToken: z.string().optional(), email });
-const userRow = user.extend({ roleName: name });
+const userRow = user.extend({ roleName: name, managerName: name.nullable(), siteName: name.nullish() });
 
 export const identityContract = {
   'auth/otp/request': command({
@@ -41,6 +41,8 @@ export const identityContract = {
     output: z.object({
       email,
       canCreateCompany: z.boolean(),
+      /** The Sentry project that the app reports to. */
+      monitoring: z.object({ dsn: z.string(), traceRate: z.number() }).optional(),
       user: user.nullable(),
       role: role.nullable(),
       company: company.nullable(),
@@ -51,6 +53,32 @@ export const identityContract = {
     access: 'member',
     input: z.object({ language: z.enum(languages) }),
     output: user,
+  }),
+  'company/save': command({
+    title: msg('Sửa thông tin công ty', 'Change company settings'),
+    access: worksIn('admin'),
+    input: saveOf(companyDraft),
+    output: company,
+  }),
+  'devices/list': query({
+    title: msg('Thiết bị đang đăng nhập', 'Signed-in devices'),
+    access: worksIn('admin'),
+    input: listInput.extend({ userId: id }),
+    output: pageOf(
+      z.object({
+        id,
+        deviceName: z.string().nullable(),
+        createdAt: instant,
+        lastSeenAt: instant,
+        isCurrent: z.boolean(),
+      }),
+    ),
+  }),
+  'devices/signOut': command({
+    title: msg('Đăng xuất một thiết bị', 'Sign a device out'),
+    access: worksIn('admin'),
+    input: byId,
+    output: nothing,
   }),
   'roles/list': query({
     title: msg('Vai trò', 'Roles'),

@@ -38,6 +38,18 @@ export type Alert = keyof typeof alertLabels;
 
 export const roleLabel = msg('Vai trò', 'Role');
 
+export const roleLabels = {
+  rank: msg('Cấp bậc', 'Rank'),
+  modules: msg('Được làm việc với', 'Works in'),
+  manages: msg('Được quản lý', 'Manages'),
+  approves: msg('Được duyệt', 'Approves'),
+  approvalLimit: msg('Duyệt tối đa', 'Approval limit'),
+  alerts: msg('Nhận cảnh báo', 'Is alerted to'),
+  fieldRules: msg('Quyền theo trường', 'Field permissions'),
+};
+
+export const fieldAccessLabels = { hidden: msg('Ẩn', 'Hidden'), read: msg('Xem', 'Read'), write: msg('Sửa', 'Write') };
+
 export const role = z.object({
   id,
   name,

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { operationOf, type OperationName } from '@erp/domain/contract';
 import { Refusal, refused } from '@erp/domain/core/refusal';
-import { project } from '@erp/domain/core/schema-walk';
+import { ownTag, project, schemaAt } from '@erp/domain/core/schema-walk';
 import { id } from '@erp/domain/core/schemas';
 import { msg } from '@erp/domain/core/text';
 import type { Ctx } from './context';
@@ -28,13 +28,23 @@ function fingerprintOf({ name, input, bytes, keys }: SentCommand, userId: string
   return keys.sign('command', JSON.stringify([name, userId, { ...input, at: undefined }, file]));
 }
 
+/** What people call the record that a command answered with, from fields that no rule can hide. */
+function recordNameOf(name: OperationName, result: Record<string, unknown> = {}): string | null {
+  const { output } = operationOf(name);
+  const key = ['number', 'name', 'fullName', 'title', 'code'].find(
+    (each) => typeof result[each] === 'string' && !ownTag(schemaAt(output, [each]) ?? output),
+  );
+  return key ? String(result[key]) : null;
+}
+
 function rowOf(ctx: Ctx, command: SentCommand, outcome: Outcome) {
-  const result = 'result' in outcome ? (outcome.result as { id?: unknown }) : undefined;
+  const result = 'result' in outcome ? (outcome.result as Record<string, unknown>) : undefined;
   return {
     id: newId(),
     userId: ctx.user.id,
     operation: command.name,
     recordId: id.safeParse(command.input.id ?? result?.id).data ?? null,
+    recordName: recordNameOf(command.name, result),
     input: json(project(operationOf(command.name).input, command.input, (tag) => tag.kind !== 'secret')),
     at: ctx.now,
     refused: !result,

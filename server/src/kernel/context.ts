@@ -4,6 +4,7 @@ import type { Language } from '@erp/domain/core/text';
 import type { Company, User } from '@erp/domain/identity/entities';
 import type { Role } from '@erp/domain/identity/roles';
 import type pg from 'pg';
+import type { Monitor } from '../monitor';
 import type { Ports } from '../ports';
 import type { AccessTokens } from './access-tokens';
 import type { Changes } from './changes';
@@ -11,16 +12,20 @@ import type { Db, TableName } from './db/tables';
 import type { Transaction } from './db/transaction';
 import type { Keys } from './keys';
 
+/** The settings that use cases read. */
+export interface Deployment {
+  founderEmails: readonly string[];
+  publicUrl?: string;
+  appMonitoring?: { dsn: string; traceRate: number };
+}
+
 /** What lives as long as the server does. */
-export interface Services {
+export interface Services extends Deployment, Monitor {
   pool: pg.Pool;
   ports: Ports;
   keys: Keys;
   tokens: AccessTokens;
   changes: Changes;
-  founderEmails: readonly string[];
-  /** Logs a fault that no caller is to blame for. */
-  report(error: unknown, where: { operation: string; companyId?: string }): void;
 }
 
 export interface Member {

@@ -92,12 +92,13 @@ export class JobRunner {
   }
 
   private async attempt(claim: Claim, job: Job<never>) {
-    const { ports, keys } = this.services;
+    const { ports, keys, publicUrl } = this.services;
     const inItsCompany = <Result>(work: (ctx: CompanyCtx) => Promise<Result>) =>
       inCompany(this.services, claim.companyId, work);
     try {
       const isGivenUp = claim.attempts > MAX_ATTEMPTS;
-      if ('call' in job && !isGivenUp) await job.call({ ports, keys, inCompany: inItsCompany }, claim.payload);
+      if ('call' in job && !isGivenUp)
+        await job.call({ ports, keys, publicUrl, inCompany: inItsCompany }, claim.payload);
       await inItsCompany(async (ctx) => {
         if ((await settle(ctx, claim, job)) && 'run' in job && !isGivenUp) await job.run(ctx, claim.payload);
       });

@@ -7,6 +7,7 @@ import type { Keys } from './keys';
 export interface JobOutside {
   ports: Ports;
   keys: Keys;
+  publicUrl?: string;
   inCompany<Result>(work: (ctx: CompanyCtx) => Promise<Result>): Promise<Result>;
 }
 

@@ -64,7 +64,9 @@ export class Pipeline {
   async run(request: Request): Promise<Answer> {
     const { name, language, networkAddress = '' } = request;
     const { access, input } = operationOf(name);
+    const timing = { startedAt: Date.now(), status: 200 };
     let call: Call | undefined;
+    const where = () => ({ operation: name, companyId: call?.member?.company.id });
     try {
       if (access === 'public') {
         return {
@@ -81,8 +83,12 @@ export class Pipeline {
       return await this.withinLimit(call);
     } catch (error) {
       const refusal = refusalOf(error);
-      if (!refusal) this.services.report(error, { operation: name, companyId: call?.member?.company.id });
-      throw refusal ?? faultOf(error);
+      if (!refusal) this.services.report(error, where());
+      const failure = refusal ?? faultOf(error);
+      timing.status = failure.status;
+      throw failure;
+    } finally {
+      this.services.trace?.(where(), timing);
     }
   }
 

@@ -4,6 +4,7 @@ import { seedDemo } from '../../dev/demo/seed-demo';
 import { addDevRoutes } from '../../dev/dev-routes';
 import { createStandInServer } from '../../dev/stand-in-server';
 import { migrate } from '../../src/kernel/db/migrate';
+import { addSecurityHeaders } from '../../src/kernel/http/security';
 import { addWebApp } from '../../src/kernel/http/web-app';
 import { newTestDatabase } from './databases';
 
@@ -11,6 +12,7 @@ import { newTestDatabase } from './databases';
 const databaseUrl = await newTestDatabase();
 await migrate(databaseUrl);
 const server = await createStandInServer(databaseUrl, { http: { forceCloseConnections: true } });
+await addSecurityHeaders(server.http);
 addDevRoutes(server);
 if (process.argv.includes('--web'))
   await addWebApp(server.http, fileURLToPath(new URL('../../../app/dist', import.meta.url)));

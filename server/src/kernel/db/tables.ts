@@ -7,6 +7,7 @@ export interface Tables {
     userId: string;
     operation: string;
     recordId: string | null;
+    recordName: string | null;
     input: unknown;
     at: string;
     refused: boolean;

@@ -12,6 +12,7 @@ import type { LiveQueries } from '../live-queries';
 import { MAX_FRAME_BYTES, serveSocket } from '../live-socket';
 import { openApiDocument } from '../openapi';
 import type { Pipeline } from '../pipeline';
+import { compressLargeAnswers } from './compress';
 import { bodyWithCookie, outputWithoutCookie } from './refresh-cookie';
 
 const MEGABYTE = 1024 * 1024;
@@ -36,7 +37,7 @@ function sendFile(reply: FastifyReply, { name, contentType, body }: FileReply) {
 
 function addOperation(http: FastifyInstance, pipeline: Pipeline, name: OperationName) {
   const { kind, uploadLimit } = operationOf(name);
-  http.post(`/${name}`, { bodyLimit: uploadLimit }, async (request, reply) => {
+  http.post(`/${name}`, { bodyLimit: uploadLimit, onSend: compressLargeAnswers }, async (request, reply) => {
     const { output } = await pipeline.run({
       name,
       token: /^Bearer (.+)/i.exec(request.headers.authorization ?? '')?.[1],

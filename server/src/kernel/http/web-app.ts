@@ -12,7 +12,7 @@ export async function addWebApp(http: FastifyInstance, folder: string): Promise<
     wildcard: false,
     preCompressed: true,
     cacheControl: false,
-    globIgnore: ['**/*.gz', '**/*.br'],
+    globIgnore: ['**/*.gz', '**/*.map'],
     // The names of assets change with their content.
     setHeaders: (response, path) =>
       response.setHeader(

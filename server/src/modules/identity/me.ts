@@ -6,6 +6,7 @@ export const canCreateCompany = ({ services: { founderEmails }, email, member }:
 
 export const getMe: Handler<'me/get'> = async (session) => ({
   email: session.email,
+  monitoring: session.services.appMonitoring,
   canCreateCompany: canCreateCompany(session),
   ...(session.member ?? { user: null, role: null, company: null }),
 });

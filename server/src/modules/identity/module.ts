@@ -1,14 +1,18 @@
 import type { identityContract } from '@erp/domain/identity/contract';
 import { batchOfOne, type ServerModule } from '../../kernel/handlers';
+import { listDevices, signOutDevice } from './devices';
 import { getMe, saveMe } from './me';
 import { getUser, listUsers } from './read-users';
 import { requestCode } from './request-code';
 import { getRole, listRoles, saveRole } from './roles';
+import { saveCompany } from './save-company';
+import { sendInvitation } from './send-invitation';
 import { saveUsers, type OnLeaving } from './save-users';
 import { refreshSession, signOut } from './sessions';
 import { verifyCode } from './verify-code';
 
 export const identity = (onLeaving: OnLeaving): ServerModule<typeof identityContract> => ({
+  jobs: [sendInvitation],
   handlers: {
     'auth/otp/request': requestCode,
     'auth/otp/verify': verifyCode,
@@ -16,6 +20,9 @@ export const identity = (onLeaving: OnLeaving): ServerModule<typeof identityCont
     'auth/signout': signOut,
     'me/get': getMe,
     'me/save': saveMe,
+    'company/save': saveCompany,
+    'devices/list': listDevices,
+    'devices/signOut': signOutDevice,
     'roles/list': listRoles,
     'roles/get': getRole,
     'roles/save': saveRole,

@@ -9,7 +9,9 @@ const users = (ctx: Ctx) =>
   ctx.db
     .selectFrom('users')
     .innerJoin('roles', 'roles.id', 'users.roleId')
+    .leftJoin('users as manager', 'manager.id', 'users.managerId')
     .selectAll('users')
+    .select('manager.fullName as managerName')
     .select('roles.name as roleName');
 
 export const listUsers: UseCase<'users/list'> = (ctx, { active, ...input }) => {

@@ -1,12 +1,12 @@
 import { unique } from '@erp/domain/core/collections';
 import type { FieldRule } from '@erp/domain/core/fields';
 import { found, malformed, parse } from '@erp/domain/core/refusal';
-import { msg } from '@erp/domain/core/text';
+import { fold, msg, searchWords } from '@erp/domain/core/text';
 import { fieldCatalog } from '@erp/domain/field-catalog';
 import { roleDraft, roleLabel, type Role } from '@erp/domain/identity/roles';
+import { standardName } from '@erp/domain/setup/standard-names';
 import { pageOfRows } from '../../kernel/db/page';
-import { newId, upsertRows } from '../../kernel/db/rows';
-import { foldsToWords } from '../../kernel/db/search';
+import { anyOf, newId, upsertRows } from '../../kernel/db/rows';
 import type { UseCase } from '../../kernel/handlers';
 import { keepingAnAdministrator } from './administrators';
 
@@ -36,15 +36,16 @@ function checkFieldRules(rules: readonly FieldRule[]) {
   });
 }
 
-export const listRoles: UseCase<'roles/list'> = (ctx, input) =>
-  pageOfRows(
-    ctx.db
-      .selectFrom('roles')
-      .selectAll()
-      .where(foldsToWords(['name'], input.search)),
-    input,
-    { by: ['rank', 'id'], descending: true },
-  );
+export const listRoles: UseCase<'roles/list'> = async (ctx, input) => {
+  const roles = ctx.db.selectFrom('roles').selectAll();
+  // A standard role answers to its name in either language, which the database does not know.
+  const isMatch = ({ name }: Role) =>
+    searchWords(input.search).every((word) => fold(Object.values(standardName(name)).join(' ')).includes(word));
+  const matching = input.search
+    ? roles.where('id', '=', anyOf((await roles.execute()).filter(isMatch).map((role) => role.id)))
+    : roles;
+  return pageOfRows(matching, input, { by: ['rank', 'id'], descending: true });
+};
 
 export const getRole: UseCase<'roles/get'> = async (ctx, { id }) =>
   found(await ctx.db.selectFrom('roles').selectAll().where('id', '=', id).executeTakeFirst(), roleLabel);

@@ -6,6 +6,8 @@ import { userDraft, type User } from '@erp/domain/identity/entities';
 import { roleLabel } from '@erp/domain/identity/roles';
 import type { Ctx } from '../../kernel/context';
 import { anyOf, guardedBy, newId, upsertRows } from '../../kernel/db/rows';
+import { enqueue } from '../../kernel/jobs';
+import { sendInvitation } from './send-invitation';
 import { keepingAnAdministrator } from './administrators';
 
 const m = {
@@ -68,5 +70,13 @@ export const saveUsers = (ctx: Ctx, drafts: Input<'users/save'>[], onLeaving: On
     );
     const leavers = wereActive.filter((user) => !user.active).map((user) => user.id);
     if (leavers.length) await onLeaving(ctx, leavers);
+    const newcomers = users.filter(
+      ({ id, email, active }) => active && !(before.get(id)?.active && before.get(id)?.email === email),
+    );
+    await enqueue(
+      ctx,
+      sendInvitation,
+      ...newcomers.map(({ id }) => ({ key: id, payload: { userId: id, invitedBy: ctx.user.fullName } })),
+    );
     return users;
   });

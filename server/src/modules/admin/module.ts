@@ -1,0 +1,8 @@
+import type { adminContract } from '@erp/domain/admin/contract';
+import type { ServerModule } from '../../kernel/handlers';
+import { getAudit, listAudit } from './audit-trail';
+import { firstSteps } from './first-steps';
+
+export const admin: ServerModule<typeof adminContract> = {
+  handlers: { 'audit/list': listAudit, 'audit/get': getAudit, 'company/firstSteps': firstSteps },
+};

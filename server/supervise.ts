@@ -1,0 +1,34 @@
+import cluster from 'node:cluster';
+import type { Logger } from 'pino';
+
+const RESTART_MS = 1000;
+
+/** Keeps this many server processes running, and gives their address once all are listening. */
+export async function supervise(count: number, log: Logger): Promise<string> {
+  let phase: 'starting' | 'running' | 'stopping' = 'starting';
+
+  const start = () =>
+    new Promise<string>((resolve, reject) => {
+      const worker = cluster.fork();
+      worker.once('message', ({ address, problem }: { address: string; problem?: string }) =>
+        problem ? reject(problem) : resolve(address),
+      );
+      worker.once('exit', (code, signal) => {
+        if (phase === 'starting') reject(`A server process ended while starting (${signal ?? code}).`);
+        if (phase !== 'running') return;
+        log.error({ code, signal }, 'A server process ended and is being replaced');
+        setTimeout(() => phase === 'running' && start().catch((problem: string) => log.error(problem)), RESTART_MS);
+      });
+    });
+
+  for (const signal of ['SIGTERM', 'SIGINT'] as const) {
+    process.on(signal, () => {
+      phase = 'stopping';
+      for (const worker of Object.values(cluster.workers ?? {})) worker?.process.kill(signal);
+    });
+  }
+
+  const [address = ''] = await Promise.all(Array.from({ length: count }, start));
+  if (phase === 'starting') phase = 'running';
+  return address;
+}
