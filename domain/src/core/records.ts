@@ -2,6 +2,7 @@
 export const recordTypes = [
   'item',
   'voucher',
+  'expiringLots',
   'customer',
   'supplier',
   'order',

@@ -65,7 +65,14 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
 
 export interface TypingProps extends Pick<
   TextInputProps,
-  'autoFocus' | 'autoCapitalize' | 'autoComplete' | 'inputMode' | 'multiline' | 'maxLength'
+  | 'autoFocus'
+  | 'autoCapitalize'
+  | 'autoComplete'
+  | 'inputMode'
+  | 'multiline'
+  | 'maxLength'
+  | 'onKeyPress'
+  | 'blurOnSubmit'
 > {
   placeholder?: Label;
   /** Enter was pressed. */
