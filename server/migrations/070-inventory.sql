@@ -63,16 +63,18 @@ create table item_stock (
   value bigint not null default 0 check (value between 0 and 1e15),
   reserved numeric(19, 6) not null default 0 check (reserved between 0 and 1e12),
   low boolean not null,
-  -- All that has ever come in, transfers aside, and the day of the first move.
+  -- All that has ever come in, transfers aside, and the days of the first and last moves.
   total_in numeric(26, 6) not null default 0,
   total_in_value numeric(26) not null default 0,
   first_moved date,
+  last_moved date,
   changed xid8 not null default pg_current_xact_id(),
   primary key (company_id, item_id),
   foreign key (company_id, item_id) references items,
   check (on_hand > 0 or value = 0)
 );
 create index item_stock_low on item_stock (company_id) where low;
+create index item_stock_by_on_hand on item_stock (company_id, on_hand, item_id);
 create index item_stock_changed on item_stock (company_id, changed);
 create trigger mark_changed before update on item_stock for each row execute function mark_changed();
 
@@ -98,7 +100,7 @@ create table stock_lots (
   constraint stock_lots_serial exclude (company_id with =, item_id with =, serial_in_stock with =)
     where (serial_in_stock is not null) deferrable initially deferred
 ) with (fillfactor = 80);
-create index stock_lots_held on stock_lots (company_id, item_id) where in_stock;
+create index stock_lots_held on stock_lots (company_id, item_id, expiry) where in_stock;
 create index stock_lots_by_location on stock_lots (company_id, location_id, item_id, id) where in_stock;
 create index stock_lots_by_expiry on stock_lots (company_id, expiry, id) where in_stock and expiry is not null;
 create index stock_lots_by_lot_no on stock_lots (company_id, lot_no) where lot_no is not null;
@@ -108,10 +110,14 @@ create table stock_vouchers (
   company_id uuid not null default current_company(),
   id uuid not null,
   number text not null,
+  -- What people type to find it: 42 for PN-00042.
+  short_number text generated always as (ltrim(split_part(number, '-', 2), '0')) stored,
   type text not null check (type in ('receipt', 'issue', 'count_adjust', 'transfer')),
   purpose text not null,
   party_id uuid,
-  -- The order that the goods moved for.
+  -- Who brought or took the goods.
+  person text,
+  -- The order that the goods moved for, the receipt that they go back from, or the bill that revalued them.
   source_type text,
   source_id uuid,
   reverses_id uuid,
@@ -125,7 +131,7 @@ create table stock_vouchers (
 );
 create index stock_vouchers_by_date on stock_vouchers (company_id, date, id);
 create index stock_vouchers_by_type on stock_vouchers (company_id, type, date, id);
-create index stock_vouchers_by_number on stock_vouchers (company_id, number);
+create index stock_vouchers_by_number on stock_vouchers (company_id, short_number);
 create index stock_vouchers_by_party on stock_vouchers (company_id, party_id, date, id) where party_id is not null;
 create index stock_vouchers_by_source on stock_vouchers (company_id, source_id) where source_id is not null;
 create unique index stock_vouchers_reversed_once on stock_vouchers (company_id, reverses_id) where reverses_id is not null;
@@ -166,7 +172,7 @@ create table stock_moves (
 create index stock_moves_by_item on stock_moves (company_id, item_id, date, seq);
 create index stock_moves_by_origin on stock_moves (company_id, origin_id) where origin_id is not null;
 create index stock_moves_by_lot on stock_moves (company_id, lot_id, at);
-create index stock_moves_by_voucher on stock_moves (company_id, voucher_id);
+create index stock_moves_by_voucher on stock_moves (company_id, voucher_id, seq);
 create trigger append_only before update or delete on stock_moves execute function refuse_change();
 
 -- Receipts whose cost a bill has confirmed. They can be returned, but no longer reversed.

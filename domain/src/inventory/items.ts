@@ -1,10 +1,11 @@
 import Big from 'big.js';
 import * as z from 'zod';
-import { keysOf } from '../core/collections';
+import { keysOf, unique } from '../core/collections';
 import { defineFields, reveals, writes } from '../core/fields';
 import { refused } from '../core/refusal';
-import { code, figure, id, money, name, percent, quantity, text, unitCost } from '../core/schemas';
+import { code, figure, id, money, name, percent, positiveQuantity, quantity, text, unitCost } from '../core/schemas';
 import { msg } from '../core/text';
+import { failsWith } from '../core/validation';
 
 export const itemLabel = msg('Mặt hàng', 'Item');
 
@@ -16,6 +17,7 @@ export const itemFields = defineFields(
     name: msg('Tên hàng', 'Item name'),
     unit: msg('Đơn vị tính', 'Unit'),
     barcode: msg('Mã vạch', 'Barcode'),
+    packs: msg('Quy cách đóng gói', 'Packs'),
     minStock: msg('Tồn tối thiểu', 'Minimum stock'),
     tracking: msg('Cách theo dõi', 'Tracking'),
     price: msg('Giá bán', 'Price'),
@@ -44,12 +46,25 @@ export const trackingLabels = {
 export type Tracking = keyof typeof trackingLabels;
 const tracking = z.enum(keysOf(trackingLabels));
 
+/** A way to enter a quantity, such as a carton of 24. Stock is kept in the item's own unit. */
+export const pack = z.object({ name: code, qty: figure, barcode: reveals(code.nullable(), itemFields.barcode) });
+export type Pack = z.infer<typeof pack>;
+
+const barcodeDraft = writes(text(100), itemFields.barcode).nullish();
+const MAX_PACKS = 20;
+const samePackName = msg('Mỗi quy cách cần một tên riêng', 'Give each pack a name of its own');
+const packDrafts = z
+  .array(z.object({ name: code, qty: positiveQuantity, barcode: barcodeDraft }))
+  .max(MAX_PACKS)
+  .refine((packs) => unique(packs.map((each) => each.name)).length === packs.length, failsWith(samePackName));
+
 export const item = z.object({
   id,
   sku: code,
   name,
   unit: code,
   barcode: reveals(code.nullable(), itemFields.barcode),
+  packs: z.array(pack),
   minStock: reveals(figure, itemFields.minStock),
   tracking,
   price: reveals(money, itemFields.price),
@@ -57,15 +72,21 @@ export const item = z.object({
   vatRate: reveals(figure.nullable(), itemFields.vatRate),
   archived: z.boolean(),
   onHand: figure,
+  available: figure,
   lowStock: reveals(z.boolean(), itemFields.minStock),
 });
 export type Item = z.infer<typeof item>;
+
+/** Names the item on a row of another list. */
+export const itemNames = z.object({ itemId: id, itemName: name, sku: code, unit: code });
 
 export const itemDraft = z.object({
   sku: writes(code, itemFields.sku),
   name: writes(name, itemFields.name),
   unit: writes(code, itemFields.unit),
-  barcode: writes(text(100), itemFields.barcode).nullish(),
+  barcode: barcodeDraft,
+  /** Replaces them all. A pack sent without a barcode keeps the one that it has. */
+  packs: writes(packDrafts, itemFields.packs).optional(),
   minStock: writes(quantity, itemFields.minStock).optional(),
   tracking: writes(tracking, itemFields.tracking).optional(),
   price: writes(money, itemFields.price).optional(),

@@ -1,5 +1,28 @@
 import Big from 'big.js';
+import { addDays } from '../core/dates';
 import { sumDecimals } from '../core/numbers';
+import { msg, type Text } from '../core/text';
+
+/** A lot is near its expiry for this many days before it. */
+export const NEAR_EXPIRY_DAYS = 30;
+
+const m = {
+  lot: msg('Lô {lotNo}', 'Lot {lotNo}'),
+  serial: msg('Số sê-ri {serialNo}', 'Serial {serialNo}'),
+};
+
+export const lotLabel = msg('Lô', 'Lot');
+export const expiresOn = msg('HSD {date}', 'Expires {date}');
+
+export interface LotName {
+  lotNo?: string | null;
+  serialNo?: string | null;
+}
+
+export const nameOfLot = ({ lotNo, serialNo }: LotName = {}): Text | undefined =>
+  serialNo ? m.serial({ serialNo }) : lotNo ? m.lot({ lotNo }) : undefined;
+
+export const nearExpiryUntil = (today: string): string => addDays(today, NEAR_EXPIRY_DAYS);
 
 interface Lot {
   expiry: string | null;

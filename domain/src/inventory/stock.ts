@@ -1,29 +1,36 @@
 import * as z from 'zod';
 import { keysOf } from '../core/collections';
-import { reveals } from '../core/fields';
+import { DAY } from '../core/dates';
+import { defineFields, reveals, writes } from '../core/fields';
 import {
   balance,
   code,
   date,
   figure,
-  happenedAt,
   id,
   instant,
   name,
   note,
   positiveQuantity,
+  quantity,
   unitCost,
 } from '../core/schemas';
 import { msg, type Text } from '../core/text';
 import type { StandardAccount } from '../ledger/accounts';
 import { itemFields } from './items';
 
+export const MAX_COUNT_AGE = 365 * DAY;
+
+export const warehouseLabel = msg('Kho', 'Warehouse');
+export const warehouseFields = defineFields('Warehouse', warehouseLabel, { name: msg('Tên kho', 'Warehouse name') });
 export const warehouse = z.object({ id, name });
-export const warehouseDraft = z.object({ name });
+export const warehouseDraft = z.object({ name: writes(name, warehouseFields.name) });
 
 export const locationLabel = msg('Vị trí', 'Location');
+export const locationFields = defineFields('Location', locationLabel, { code: msg('Mã vị trí', 'Location code') });
 export const location = z.object({ id, warehouseId: id, warehouseName: name, code });
-export const locationDraft = z.object({ warehouseId: id, code });
+export type Location = z.infer<typeof location>;
+export const locationDraft = z.object({ warehouseId: id, code: writes(code, locationFields.code) });
 
 export const moveTypeLabels = {
   receipt: msg('Nhập kho', 'Receipt'),
@@ -32,6 +39,7 @@ export const moveTypeLabels = {
   transfer: msg('Chuyển kho', 'Transfer'),
 };
 export type MoveType = keyof typeof moveTypeLabels;
+export const moveType = z.enum(keysOf(moveTypeLabels));
 
 /** Why a voucher moves stock, and the account that takes the other side of its value. */
 export const purposes = {
@@ -50,6 +58,7 @@ export const purposes = {
   transfer: { type: 'transfer', account: 'stock', label: moveTypeLabels.transfer },
 } satisfies Record<string, { type: MoveType; account: StandardAccount; label: Text }>;
 export type Purpose = keyof typeof purposes;
+export const purpose = z.enum(keysOf(purposes));
 
 export const stockLot = z.object({
   id,
@@ -69,7 +78,7 @@ export type StockLot = z.infer<typeof stockLot>;
 export const stockMove = z.object({
   id,
   voucherId: id,
-  type: z.enum(keysOf(moveTypeLabels)),
+  type: moveType,
   itemId: id,
   lotId: id.nullable(),
   qty: figure,
@@ -104,9 +113,15 @@ export const issueLine = lotChoice.extend({
 });
 export type IssueLine = z.infer<typeof issueLine>;
 
-const anyMove = { at: happenedAt, note: note.optional() };
+export const transferLine = lotChoice.extend({ itemId: id, qty: positiveQuantity, toLocationId: id });
+export type TransferLine = z.infer<typeof transferLine>;
 
-export const moveInput = z.discriminatedUnion('type', [
-  receiptLine.extend({ type: z.literal('receipt'), ...anyMove }),
-  issueLine.extend({ type: z.literal('issue'), useReserved: z.boolean().optional(), ...anyMove }),
-]);
+export const countLine = lotChoice.extend({
+  itemId: id,
+  countedQty: quantity,
+  /** Of a lot that the count finds and the book does not know. */
+  expiry: date.optional(),
+  /** How long before the voucher's `at` this line was counted, since a long count is taken shelf by shelf. */
+  earlierByMs: z.int().min(0).max(MAX_COUNT_AGE).optional(),
+});
+export type CountLine = z.infer<typeof countLine>;

@@ -34,7 +34,7 @@ function MoveForm({ item, type }: { item: Item; type: Props['type'] }) {
   };
   const form = useCommandForm('stock/move', {
     initial: { type, itemId: item.id, qty: item.tracking === 'serial' ? '1' : undefined },
-    summary: ({ qty }) => joined(describe(qty), item.name),
+    summary: (move) => joined(describe('qty' in move && move.qty), item.name),
     onDone: go.back,
   });
   return (

@@ -4,11 +4,11 @@ import { dateText } from '@erp/domain/core/format';
 import { decimal } from '@erp/domain/core/numbers';
 import { found, notFound, refused } from '@erp/domain/core/refusal';
 import { msg } from '@erp/domain/core/text';
-import { expiredLots, takeFrom, totalOf, usableLots } from '@erp/domain/inventory/lots';
+import { expiredLots, lotLabel, nameOfLot, takeFrom, totalOf, usableLots } from '@erp/domain/inventory/lots';
 import type { IssueLine, LotChoice } from '@erp/domain/inventory/stock';
 import type { Ctx } from '../../kernel/context';
 import type { Lot } from './item-lots';
-import { lotLabel, nameOfLot, requireOneSerial, tooLittle } from './lot-rules';
+import { requireOneSerial, tooLittle } from './lot-rules';
 import type { DraftMove, StockBook, StockedItem } from './stock-book';
 
 const lotExpired = msg(

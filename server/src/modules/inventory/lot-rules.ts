@@ -2,6 +2,7 @@ import { dateText, numberText, quantityText } from '@erp/domain/core/format';
 import { sumDecimals } from '@erp/domain/core/numbers';
 import { found, refused } from '@erp/domain/core/refusal';
 import { msg } from '@erp/domain/core/text';
+import { lotLabel, nameOfLot, type LotName } from '@erp/domain/inventory/lots';
 import type { LotChoice } from '@erp/domain/inventory/stock';
 import Big from 'big.js';
 import type { Lot } from './item-lots';
@@ -27,8 +28,6 @@ const m = {
     'This lot already has an expiry: {expiry}. Use that, or another lot number.',
   ),
   none: msg('không có', 'none'),
-  lot: msg('Lô {lotNo}', 'Lot {lotNo}'),
-  serial: msg('Số sê-ri {serialNo}', 'Serial {serialNo}'),
   tooLittle: msg(
     '{what} còn {quantity}. Hãy nhập từ {most} trở xuống.',
     '{what} has {quantity}. Enter {most} or fewer.',
@@ -36,14 +35,7 @@ const m = {
   nothing: msg('{what} đã hết hàng ở đây.', '{what} has no stock here.'),
 };
 
-export const lotLabel = msg('Lô', 'Lot');
-
-type Named = { lotNo?: string | null; serialNo?: string | null };
-
-export const nameOfLot = ({ lotNo, serialNo }: Named = {}) =>
-  serialNo ? m.serial({ serialNo }) : lotNo ? m.lot({ lotNo }) : undefined;
-
-export function tooLittle(item: StockedItem, most: Big, lot?: Named) {
+export function tooLittle(item: StockedItem, most: Big, lot?: LotName) {
   const what = nameOfLot(lot) ?? item.name;
   const text = most.lte(0)
     ? m.nothing({ what })
@@ -65,7 +57,7 @@ export function refuseDuplicateSerial(item: StockedItem, { serialNo }: Lot): voi
 }
 
 /** A lot from before the item's tracking was changed takes no more stock. */
-export function requireTracking(item: StockedItem, lot: Named & { expiry?: string | null }): void {
+export function requireTracking(item: StockedItem, lot: LotName & { expiry?: string | null }): void {
   const unused = { none: ['lotNo', 'serialNo', 'expiry'], lot: ['serialNo'], serial: [] } as const;
   const field = unused[item.tracking].find((key) => lot[key]);
   if (field) throw refused('not_tracked', m.untracked(item), { field });

@@ -1,3 +1,4 @@
+import { unique } from '@erp/domain/core/collections';
 import { quantityText } from '@erp/domain/core/format';
 import { sumMoney } from '@erp/domain/core/numbers';
 import type { RecordType } from '@erp/domain/core/records';
@@ -24,6 +25,7 @@ export interface VoucherHeader {
   /** When the goods moved, if not at the time that the book was opened for. */
   at?: string;
   note?: string;
+  person?: string;
   partyId?: string | null;
   sourceType?: RecordType;
   sourceId?: string;
@@ -67,7 +69,7 @@ export async function postVoucher(ctx: Ctx, book: StockBook, header: VoucherHead
   const voucher = { ...rest, ...stamp, id, type, number, at: at < ctx.now ? at : ctx.now };
   const moves = book.moves.splice(0).map((move) => ({ ...move, ...stamp, voucherId: id, clientId: ctx.clientId }));
   const lines = journalLines(moves, account, header.partyId);
-  const crossed = [...book.items.values()].filter(
+  const crossed = unique(moves.map((move) => book.item(move.itemId))).filter(
     (item) => isLow(item, item.onHand) && !isLow(item, item.openingOnHand),
   );
 

@@ -13,6 +13,7 @@ export const itemColumns = [
   'items.name',
   'unit',
   'barcode',
+  'packs',
   'minStock',
   'tracking',
   'price',
@@ -21,14 +22,32 @@ export const itemColumns = [
   'archived',
 ] as const;
 
-export const itemsOf = (ctx: CompanyCtx) =>
+export const stockedItemsOf = (ctx: CompanyCtx) =>
   ctx.db
     .selectFrom('items')
     .innerJoin('itemStock', 'itemStock.itemId', 'items.id')
     .select([...itemColumns, 'onHand', 'low as lowStock']);
 
+export const itemNameColumns = ['items.id as itemId', 'items.name as itemName', 'items.sku', 'items.unit'] as const;
+
+/** For a query that joins `itemStock`. */
+export const availableSql = (ctx: CompanyCtx) =>
+  sql<string>`item_stock.on_hand - item_stock.reserved - (
+    select coalesce(sum(expired.qty), 0) from stock_lots expired
+    where expired.item_id = item_stock.item_id and expired.in_stock and expired.expiry < ${ctx.today})`;
+
+export const itemsOf = (ctx: CompanyCtx) => stockedItemsOf(ctx).select(availableSql(ctx).as('available'));
+
 export const getItem: UseCase<'items/get'> = async (ctx, { id }) =>
   found(await itemsOf(ctx).where('items.id', '=', id).executeTakeFirst(), itemLabel);
+
+/** Each is the order of an index. */
+const orders = {
+  name: ['name', 'items.id'],
+  sku: ['sku'],
+  price: ['price', 'items.id'],
+  onHand: ['onHand', 'itemStock.itemId'],
+} as const;
 
 export const listItems: UseCase<'items/list'> = async (
   ctx,
@@ -46,7 +65,7 @@ export const listItems: UseCase<'items/list'> = async (
     byBarcode.map((code) => code.itemId),
   );
   const items = itemsOf(ctx).where('archived', '=', archived).where(matches);
-  return pageOfRows(lowStock ? items.where(sql<boolean>`low`) : items, page, { by: [sort, 'items.id'], descending });
+  return pageOfRows(lowStock ? items.where(sql<boolean>`low`) : items, page, { by: orders[sort], descending });
 };
 
 export const countLowStock: UseCase<'items/lowStockCount'> = (ctx) =>

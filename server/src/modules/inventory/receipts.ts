@@ -6,7 +6,7 @@ import type { CompanyCtx, Ctx } from '../../kernel/context';
 import { anyOf } from '../../kernel/db/rows';
 import { lockItems } from './load-stock';
 
-const receiptLineLabel = msg('Dòng phiếu nhập', 'Receipt line');
+export const receiptLineLabel = msg('Dòng phiếu nhập', 'Receipt line');
 
 /** Moves that brought goods in, each net of the reversals, returns and cost corrections that name it. */
 export const receiptsOf = (ctx: CompanyCtx) =>

@@ -10,7 +10,8 @@ import type { Ctx } from '../../kernel/context';
 import { newId, upsertRows } from '../../kernel/db/rows';
 import type { Tables } from '../../kernel/db/tables';
 import { ItemLots, type Lot } from './item-lots';
-import { loadLaterCounts, loadLots, lockItems, type LaterCount, type NamedStock } from './load-stock';
+import { loadLots, lockItems, type NamedStock } from './load-stock';
+import { LotHistory } from './lot-history';
 import type { ItemRecord } from './tables';
 
 export interface StockedItem extends ItemRecord, Omit<Selectable<Tables['itemStock']>, 'itemId' | 'low'> {
@@ -23,12 +24,15 @@ export type DraftMove = Omit<Selectable<Tables['stockMoves']>, 'seq' | 'voucherI
 
 /** `qty` and `value` are negative when stock leaves. */
 export type Change = Pick<DraftMove, 'type' | 'value'> &
-  Partial<Pick<DraftMove, 'countedQty' | 'overrideReason' | 'originId' | 'originValue'>> & { qty: Big.BigSource };
+  Partial<Pick<DraftMove, 'at' | 'countedQty' | 'overrideReason' | 'originId' | 'originValue'>> & {
+    qty: Big.BigSource;
+  };
 
 /** The locked items of one document. Its moves are worked out here, in memory, and written together. */
 export class StockBook {
   /** Moves that no voucher has posted yet. */
   moves: DraftMove[] = [];
+  private readonly changedItems = new Set<StockedItem>();
   private readonly changedLots = new Set<Lot>();
 
   private constructor(
@@ -37,7 +41,7 @@ export class StockBook {
     readonly at: string,
     readonly items: ReadonlyMap<string, StockedItem>,
     private readonly locations: ReadonlyMap<string, { id: string; warehouseId: string }>,
-    private readonly laterCounts: ReadonlyMap<Lot, LaterCount>,
+    readonly history: LotHistory,
   ) {}
 
   static async open(ctx: Ctx, lines: readonly NamedStock[], happenedAt = ctx.now): Promise<StockBook> {
@@ -48,14 +52,15 @@ export class StockBook {
     ]);
     // Only once the locks are held, or the balances could be those from before a rival's commit.
     const lots = await loadLots(ctx, lines, at);
-    const laterCounts = await loadLaterCounts(ctx, at < ctx.now ? lots : [], at);
+    const history = new LotHistory(ctx, at);
+    await history.load(lots.filter((lot) => lot.countedAt && lot.countedAt > at));
     const lotsByItem = groupBy(lots, (lot) => lot.itemId);
     const stocked = items.map((item) => ({
       ...item,
       openingOnHand: item.onHand,
       lots: new ItemLots(item.id, lotsByItem.get(item.id)),
     }));
-    return new StockBook(ctx, at, indexById(stocked), indexById(locations), laterCounts);
+    return new StockBook(ctx, at, indexById(stocked), indexById(locations), history);
   }
 
   item(id: string): StockedItem {
@@ -69,8 +74,8 @@ export class StockBook {
 
   /** What this document may take from a lot: its balance or, if it has been counted since, its balance before that. */
   held(lot: Lot): string {
-    const count = this.laterCounts.get(lot);
-    return count ? decimal(count.before) : lot.qty;
+    const count = this.history.countAfter(lot, this.at);
+    return count ? decimal(this.history.balanceBefore(lot, count.at)) : lot.qty;
   }
 
   available(item: StockedItem): Big {
@@ -83,7 +88,7 @@ export class StockBook {
    */
   averageValue(item: StockedItem, qty: Big.BigSource, lot?: Lot): number {
     if (item.onHand !== '0') return shareOf(item.value, qty, item.onHand);
-    const count = lot && this.laterCounts.get(lot);
+    const count = lot && this.history.countAfter(lot, this.at);
     return count && count.qty !== '0' ? shareOf(count.value, qty, count.qty) : 0;
   }
 
@@ -91,20 +96,21 @@ export class StockBook {
   reserve(item: StockedItem, qty: Big.BigSource): void {
     item.reserved = decimal(Big(item.reserved).plus(qty));
     if (Big(item.reserved).gt(MAX_QUANTITY)) throw overLimit();
+    this.changedItems.add(item);
   }
 
   /** Without a lot it only corrects the value. A move that a count has already seen comes with its offset. */
   move(item: StockedItem, lot: Lot | null, change: Change): DraftMove {
-    const count = lot && this.laterCounts.get(lot);
+    const { at = this.at } = change;
+    const count = lot && this.history.countAfter(lot, at);
     const qty = Big(change.qty);
-    if (!count || qty.eq(0)) return this.apply(item, lot, change, this.at);
+    if (!count || qty.eq(0)) return this.apply(item, lot, change, at);
 
-    count.before = count.before.plus(qty);
     const offset = () =>
       this.apply(item, lot, { type: 'count_adjust', qty: qty.neg(), value: -change.value }, count.at);
     // Whichever of the two adds stock goes first, so that no balance dips below zero.
     if (qty.lt(0)) offset();
-    const drafted = this.apply(item, lot, change, this.at);
+    const drafted = this.apply(item, lot, change, at);
     if (qty.gt(0)) offset();
     return drafted;
   }
@@ -115,6 +121,8 @@ export class StockBook {
     item.value += change.value;
     if (item.value > MAX_MONEY || Big(item.onHand).gt(MAX_QUANTITY)) throw overLimit();
     item.firstMoved ??= this.ctx.today;
+    item.lastMoved = this.ctx.today;
+    this.changedItems.add(item);
     if (change.type !== 'transfer') {
       if (qty.gt(0)) item.totalIn = decimal(qty.plus(item.totalIn));
       if (change.value > 0) item.totalInValue = decimal(Big(item.totalInValue).plus(change.value));
@@ -140,18 +148,23 @@ export class StockBook {
       totalInValue: item.totalInValue,
     };
     this.moves.push(drafted);
+    this.history.add(drafted);
     return drafted;
   }
 
   /** Writes the balances. `postVoucher` calls it; call it yourself only when nothing but reservations changed. */
   async save(): Promise<void> {
-    const stock = [...this.items.values()].map((item) => {
-      const { id: itemId, onHand, value, reserved, totalIn, totalInValue, firstMoved } = item;
-      return { itemId, onHand, value, reserved, totalIn, totalInValue, firstMoved, low: isLow(item, onHand) };
+    const stock = [...this.changedItems].map((item) => {
+      const { id: itemId, onHand, value, reserved, totalIn, totalInValue, firstMoved, lastMoved } = item;
+      const low = isLow(item, onHand);
+      return { itemId, onHand, value, reserved, totalIn, totalInValue, firstMoved, lastMoved, low };
     });
+    const lots = [...this.changedLots];
+    this.changedItems.clear();
+    this.changedLots.clear();
     await Promise.all([
       upsertRows(this.ctx.db, 'itemStock', stock, ['itemId']),
-      upsertRows(this.ctx.db, 'stockLots', [...this.changedLots]),
+      upsertRows(this.ctx.db, 'stockLots', lots),
     ]);
   }
 }

@@ -3,7 +3,7 @@ import type { Item } from '@erp/domain/inventory/items';
 import type { MoveType, Purpose } from '@erp/domain/inventory/stock';
 import type { Generated, GeneratedAlways } from 'kysely';
 
-export type ItemRecord = Required<Omit<Item, 'onHand' | 'lowStock'>>;
+export type ItemRecord = Required<Omit<Item, 'onHand' | 'available' | 'lowStock'>>;
 
 declare module '../../kernel/db/tables' {
   interface Tables {
@@ -22,6 +22,7 @@ declare module '../../kernel/db/tables' {
       totalIn: Generated<string>;
       totalInValue: Generated<string>;
       firstMoved: string | null;
+      lastMoved: string | null;
     };
     stockLots: {
       id: string;
@@ -36,6 +37,8 @@ declare module '../../kernel/db/tables' {
     stockVouchers: {
       id: string;
       number: string;
+      shortNumber: GeneratedAlways<string>;
+      person: string | null;
       type: MoveType;
       purpose: Purpose;
       partyId: string | null;

@@ -1,6 +1,6 @@
-import { parse, refused } from '@erp/domain/core/refusal';
+import { found, parse, refused } from '@erp/domain/core/refusal';
 import { msg } from '@erp/domain/core/text';
-import { locationDraft, warehouseDraft } from '@erp/domain/inventory/stock';
+import { locationDraft, locationLabel, warehouseDraft, warehouseLabel } from '@erp/domain/inventory/stock';
 import type { CompanyCtx } from '../../kernel/context';
 import { pageOfRows } from '../../kernel/db/page';
 import { guardedBy, newId, upsertRows } from '../../kernel/db/rows';
@@ -33,6 +33,15 @@ export const listWarehouses: UseCase<'warehouses/list'> = (ctx, input) =>
     input,
     { by: ['name', 'id'] },
   );
+
+export const getWarehouse: UseCase<'warehouses/get'> = async (ctx, { id }) =>
+  found(
+    await ctx.db.selectFrom('warehouses').select(['id', 'name']).where('id', '=', id).executeTakeFirst(),
+    warehouseLabel,
+  );
+
+export const getLocation: UseCase<'locations/get'> = async (ctx, { id }) =>
+  found(await locationsOf(ctx).where('locations.id', '=', id).executeTakeFirst(), locationLabel);
 
 export const listLocations: UseCase<'locations/list'> = (ctx, { warehouseId, ...input }) => {
   const matching = locationsOf(ctx)
