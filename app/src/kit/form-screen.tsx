@@ -23,7 +23,7 @@ interface Props<Values extends FieldValues> {
   action: Label;
 }
 
-const Problem = ({ label, goAhead: onPress }: { label: Label; goAhead?: () => void }) => (
+export const Problem = ({ label, goAhead: onPress }: { label: Label; goAhead?: () => void }) => (
   <Banner tone={onPress ? 'warning' : 'bad'} label={label}>
     {onPress && <Button kind="plain" label={goAhead} onPress={onPress} />}
   </Banner>
