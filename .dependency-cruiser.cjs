@@ -4,7 +4,7 @@ const rows = [
   ['sales', 'production', 'requests', 'attendance'],
   ['finance'],
   ['inventory', 'approvals'],
-  ['ledger', 'parties', 'notifications', 'files'],
+  ['ledger', 'parties', 'notifications', 'files', 'calendar'],
   ['identity'],
 ];
 

@@ -1,4 +1,6 @@
+import type { Output } from '@erp/domain/contract';
 import type { DocumentType } from '@erp/domain/files/entities';
+import type { PushAddress } from '@erp/domain/notifications/push';
 import { createContext, use, type ComponentType } from 'react';
 import type { ClientDevice } from './data/client-device';
 
@@ -31,8 +33,17 @@ export interface DeviceFile {
   bytes: Uint8Array<ArrayBuffer>;
 }
 
+export interface PushReceiver extends Permissioned {
+  /** Whether a server with these settings can push to this device. */
+  canUse(settings: Output<'push/settings'>): boolean;
+  address(webKey: string | null): Promise<PushAddress>;
+  /** Gives the data of each push that is tapped, starting with the one that opened the app. */
+  onTap(listener: (data: unknown) => void): () => void;
+}
+
 /** What the app needs from the phone or browser. Entry points hand it in: `devices/` for real, stand-ins in tests. */
 export interface Device extends ClientDevice {
+  push: PushReceiver;
   camera: Permissioned;
   ScannerView: ComponentType<ScannerViewProps>;
   /** Lets someone who is not looking tell a good read from a bad one. */

@@ -3,6 +3,7 @@ import type { Operation } from './core/operation';
 import type { Page } from './core/schemas';
 import { adminContract } from './admin/contract';
 import { approvalsContract } from './approvals/contract';
+import { calendarContract } from './calendar/contract';
 import { requestsContract } from './requests/contract';
 import { filesContract } from './files/contract';
 import { attendanceContract } from './attendance/contract';
@@ -21,6 +22,7 @@ import { setupContract } from './setup/contract';
 export const contract = {
   ...adminContract,
   ...approvalsContract,
+  ...calendarContract,
   ...requestsContract,
   ...filesContract,
   ...attendanceContract,

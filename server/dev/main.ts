@@ -24,6 +24,7 @@ async function start() {
   });
 
   server.mail.onMail = ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`);
+  server.push.onPush = ({ to, title, body }) => console.log(`Push to ${to}: ${title}. ${body}`);
   const address = await server.http.listen({ host: HOST, port: PORT });
   server.jobs.start();
   console.log(

@@ -15,6 +15,7 @@ export async function createStandInServer(
     ports,
     ...options,
   });
+  server.http.websocketServer.on('connection', (socket, request) => ports.push.follow(socket, request));
   return { ...server, ...ports };
 }
 

@@ -1,4 +1,5 @@
 import type { Clock, FileStore, Mail, MailSender, Ports } from '../src/ports';
+import { SocketPush } from './socket-push';
 
 const MAILS_KEPT = 1000;
 
@@ -52,6 +53,7 @@ export const createStandIns = (files: FileStore = new MemoryFiles()) =>
     clock: new SettableClock(),
     mail: new Mailbox(),
     files,
+    push: new SocketPush(),
   }) satisfies Ports;
 
 export type StandIns = ReturnType<typeof createStandIns>;

@@ -1,6 +1,8 @@
 import type { Handlers } from './kernel/handlers';
 import type { ApprovalKinds } from './modules/approvals/kinds';
 import { approvals } from './modules/approvals/module';
+import { calendar } from './modules/calendar/module';
+import { requestApproval } from './modules/requests/request-approval';
 import { requests } from './modules/requests/module';
 import { files } from './modules/files/module';
 import type { FileSources } from './modules/files/read-file';
@@ -18,7 +20,12 @@ import { setup } from './modules/setup/module';
 import { admin } from './modules/admin/module';
 
 /** What a decision sets off, and what its detail shows. */
-const approvalKinds: ApprovalKinds = {};
+const approvalKinds: ApprovalKinds = {
+  leave: requestApproval,
+  overtime: requestApproval,
+  expense: requestApproval,
+  spend: requestApproval,
+};
 
 const fileSources: FileSources = {
   request: ['approvals/forRecord'],
@@ -29,6 +36,7 @@ const fileSources: FileSources = {
 
 const modules = [
   approvals(approvalKinds),
+  calendar,
   requests,
   files(fileSources),
   attendance,

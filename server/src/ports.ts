@@ -1,5 +1,7 @@
 /** What the server needs from outside. Entry points hand these in: `adapters/` in production, stand-ins elsewhere. */
 
+import type { PushService, ShownPush } from '@erp/domain/notifications/push';
+
 export interface Mail {
   to: string;
   subject: string;
@@ -8,6 +10,22 @@ export interface Mail {
 
 export interface MailSender {
   send(mail: Mail): Promise<void>;
+}
+
+export interface Push extends ShownPush {
+  service: PushService;
+  /** The device's token. */
+  to: string;
+  urgent: boolean;
+}
+
+export interface PushSender {
+  /** Those that it can send through. */
+  services: readonly PushService[];
+  /** The public key that browsers subscribe with. */
+  webKey?: string;
+  /** Throws for any other failure, and is then tried again. */
+  send(push: Push): Promise<'sent' | 'invalidToken'>;
 }
 
 export interface Clock {
@@ -26,4 +44,5 @@ export interface Ports {
   clock: Clock;
   mail: MailSender;
   files: FileStore;
+  push: PushSender;
 }

@@ -2,6 +2,7 @@ import { accessSync, constants } from 'node:fs';
 import { isIP } from 'node:net';
 import { availableParallelism } from 'node:os';
 import * as z from 'zod';
+import { pushSettings } from './modules/notifications/settings';
 import { StartError } from './start-error';
 
 const startsWith = (pattern: RegExp, error: string) => z.string({ error }).regex(pattern, { error });
@@ -69,6 +70,7 @@ const eachSetting = listenSettings.extend({
     .default([])
     .refine((list) => list.every((address) => address === '*' || z.email().safeParse(address).success), founders),
   FILES_DIR: z.string({ error: 'the folder where photos and documents are kept' }),
+  ...pushSettings.shape,
 });
 
 export const productionSettings = eachSetting

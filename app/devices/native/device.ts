@@ -9,6 +9,7 @@ import type { Device, DeviceFile } from '../../src/device';
 import { camera, ScannerView } from './camera';
 import { DatePicker } from './date-picker';
 import { pickDocument, pickPhoto } from './pick-files';
+import { push } from './push';
 import { encryptedStore, secrets } from './storage';
 
 async function share({ name, contentType, bytes }: DeviceFile) {
@@ -44,6 +45,7 @@ export const nativeDevice: Device = {
   newId: randomUUID,
   exclusively: inTurns(),
   onWake,
+  push,
   camera,
   ScannerView,
   signal: (outcome) => Vibration.vibrate(outcome === 'good' ? 40 : [0, 120, 80, 120]),

@@ -3,6 +3,7 @@ import type { Device, DeviceFile } from '../../src/device';
 import { camera } from './camera';
 import { DatePicker } from './date-picker';
 import { pickDocument, pickPhoto } from './pick-files';
+import { push } from './push';
 import { signal } from './signal';
 import { browserStore } from './storage';
 
@@ -49,6 +50,7 @@ export const webDevice: Device = {
     ];
     return () => stops.forEach((stop) => stop());
   },
+  push,
   camera,
   ScannerView: lazy(() => import('./scanner-view')),
   signal,

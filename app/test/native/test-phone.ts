@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
+import { photo } from '../../../e2e/photo';
 import { memoryDevice } from '../support/memory-device';
 
 const granted = { permission: async () => 'granted', requestPermission: async () => 'granted' };
 
 /** Stands in for a phone's hardware. `surroundings` is what that hardware would find. */
 export function testPhone(address) {
-  const surroundings = { barcode: undefined, shared: [] };
+  const surroundings = { barcode: undefined, document: undefined, tappedPush: undefined, shared: [] };
 
   function ScannerView({ onRead }) {
     useEffect(() => {
@@ -18,7 +19,18 @@ export function testPhone(address) {
   return {
     ...memoryDevice(address),
     surroundings,
+    push: {
+      ...granted,
+      canUse: () => false,
+      onTap(listener) {
+        listener(surroundings.tappedPush);
+        return () => {};
+      },
+    },
     camera: granted,
+    hasCameraApp: true,
+    pickPhoto: async () => photo,
+    pickDocument: async () => surroundings.document,
     ScannerView,
     signal: () => {},
     DatePicker: () => null,

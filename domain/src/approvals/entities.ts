@@ -37,6 +37,8 @@ export type Subject = keyof typeof subjectLabels;
 export const typeOfSubject = (subject: Subject): ApprovalType =>
   subject === 'receivable' || subject === 'payable' ? 'invoice' : subject;
 
+export const recordTypeOf = (type: ApprovalType) => (type === 'invoice' || type === 'budget' ? type : 'request');
+
 const amountFields: Record<Subject, Field[]> = {
   leave: [],
   overtime: [],

@@ -1,3 +1,12 @@
 import type { DemoPart } from './demo';
+import { makeRequests } from './requests';
 
-export const peopleDemo: DemoPart = {};
+export const peopleDemo: DemoPart = {
+  async setUp(demo) {
+    await demo.staff.administrator.call('calendar/save', { workDays: [1, 2, 3, 4, 5, 6], morningOnlyDays: [6] });
+  },
+
+  async workDay(demo) {
+    await makeRequests(demo);
+  },
+};

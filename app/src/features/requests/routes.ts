@@ -8,7 +8,7 @@ export const newRequest = msg('Tạo yêu cầu', 'New request');
 export const requestRoutes = {
   list: route('Requests', 'requests'),
   choose: route('ChooseRequest', 'requests/new'),
-  create: route<{ type: RequestType }>('NewRequest', 'requests/new/:type'),
+  create: route<{ type: RequestType; copyOf?: string }>('NewRequest', 'requests/new/:type'),
   detail: route<{ id: string }>('Request', 'requests/:id'),
   calendar: route('WorkCalendar', 'work-calendar'),
 };

@@ -1,4 +1,10 @@
-import { approvalFields, approvalStatusLabels, revealedByAmount, subjectLabels } from '@erp/domain/approvals/entities';
+import {
+  approvalFields,
+  approvalStatusLabels,
+  recordTypeOf,
+  revealedByAmount,
+  subjectLabels,
+} from '@erp/domain/approvals/entities';
 import { moneyText } from '@erp/domain/core/format';
 import { msg, type Text } from '@erp/domain/core/text';
 import type { CompanyCtx, Ctx } from '../../kernel/context';
@@ -35,6 +41,7 @@ export async function askApprovers(ctx: CompanyCtx, id: string, isReminder = fal
   const asks = m.asks({ subject: subjectLabels[subject], name: approval.requesterName });
   const about = (title: Text) => ({
     title: approval.urgent ? m.urgent({ title }) : title,
+    urgent: approval.urgent,
     refType: 'approval' as const,
     refId: id,
   });
@@ -66,7 +73,7 @@ export function tellRequester(ctx: Ctx, { type, subject, refId, title, status, r
     title: m.outcome({ status: approvalStatusLabels[status], subject: subjectLabels[subject] }),
     body: decidedBy,
     detail: { text: m.both({ first: title, second: reason ?? decidedBy }), reveals: [approvalFields.reason] },
-    refType: type === 'invoice' || type === 'budget' ? type : 'request',
+    refType: recordTypeOf(type),
     refId,
   });
 }

@@ -1,4 +1,4 @@
-import { unique } from '@erp/domain/core/collections';
+import { groupBy, unique } from '@erp/domain/core/collections';
 import type { Field } from '@erp/domain/core/fields';
 import type { Text } from '@erp/domain/core/text';
 import type { Alert } from '@erp/domain/identity/roles';
@@ -8,6 +8,7 @@ import { sql } from 'kysely';
 import type { CompanyCtx } from '../../kernel/context';
 import { insertRows, newId } from '../../kernel/db/rows';
 import { activeStaff, administratorIds } from '../identity/administrators';
+import { queuePushes } from './push';
 
 export interface Notice {
   title: Text;
@@ -15,6 +16,8 @@ export interface Notice {
   body: Text;
   /** Replaces `body` in the inbox, for readers who may see all that it reveals. */
   detail?: { text: Text; reveals: Field[] };
+  /** Asks the phone to show it even in a focus mode. */
+  urgent?: boolean;
   refType: RecordType;
   refId: string;
 }
@@ -37,7 +40,19 @@ export async function notify(
       createdAt: ctx.now,
     })),
   );
-  await insertRows(ctx.db, 'notifications', rows);
+  if (!rows.length) return;
+  await Promise.all([
+    insertRows(
+      ctx.db,
+      'notifications',
+      rows.map(({ urgent, ...row }) => row),
+    ),
+    queuePushes(
+      ctx,
+      kind,
+      groupBy(rows, (row) => row.userId),
+    ),
+  ]);
 }
 
 /** Tells everyone whose role holds the alert or, when nobody active does, the administrators. */

@@ -1,4 +1,17 @@
 import type { requestsContract } from '@erp/domain/requests/contract';
+import type { Ctx } from '../../kernel/context';
 import type { ServerModule } from '../../kernel/handlers';
+import { getRequest, listRequests } from './read-requests';
+import { cancelRequest } from './settle-request';
+import { submitRequest } from './submit-request';
+import { timeBalanceOf } from './time-balance';
 
-export const requests: ServerModule<typeof requestsContract> = { handlers: {} };
+export const requests: ServerModule<typeof requestsContract> = {
+  handlers: {
+    'requests/submit': submitRequest,
+    'requests/cancel': cancelRequest,
+    'requests/list': listRequests,
+    'requests/get': getRequest,
+    'requests/balance': (ctx: Ctx, { date = ctx.today }) => timeBalanceOf(ctx, ctx.user.id, date),
+  },
+};
