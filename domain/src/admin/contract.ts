@@ -2,8 +2,9 @@ import * as z from 'zod';
 import { worksIn } from '../core/access';
 import { query } from '../core/operation';
 import { recordTypes } from '../core/records';
-import { byId, id, instant, listInput, name, nothing, pageOf } from '../core/schemas';
+import { byId, id, instant, listInput, money, name, nothing, pageOf } from '../core/schemas';
 import { msg } from '../core/text';
+import { approvalTypes } from '../identity/roles';
 
 const auditEntry = z.object({
   id,
@@ -22,7 +23,16 @@ const auditEntry = z.object({
 
 export const auditLabel = msg('Nhật ký thao tác', 'Audit trail');
 
+export const routePreviewInput = z.object({ requesterId: id, type: z.enum(approvalTypes), amount: money.nullish() });
+const people = z.array(z.object({ id, fullName: name }));
+
 export const adminContract = {
+  'approvals/previewRoute': query({
+    title: msg('Ai sẽ nhận một yêu cầu', 'Who would get a request'),
+    access: worksIn('admin'),
+    input: routePreviewInput,
+    output: z.object({ holders: people, passed: people }),
+  }),
   'audit/list': query({
     title: auditLabel,
     access: worksIn('admin'),

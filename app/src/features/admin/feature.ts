@@ -24,6 +24,7 @@ export const adminFeature: Feature = {
     screen(routes.roles, admin, () => import('./roles-screen')),
     screen(routes.newRole, admin, () => import('./role-screen')),
     screen(routes.role, admin, () => import('./role-screen')),
+    screen(routes.thresholds, admin, () => import('./thresholds-screen')),
     screen(routes.fieldRules, admin, () => import('./field-rules-screen')),
   ],
   menu: [
