@@ -22,7 +22,7 @@ export async function serve(settings: ProductionSettings, log: Logger): Promise<
   const server = await createServer({
     databaseUrl: settings.DATABASE_URL,
     secretKey: settings.SECRET_KEY,
-    founderEmails: settings.FOUNDER_EMAILS,
+    isFounder: (email) => settings.FOUNDER_EMAILS.some((listed) => listed === '*' || listed === email),
     publicUrl: settings.PUBLIC_URL,
     appMonitoring: settings.APP_SENTRY_DSN
       ? { dsn: settings.APP_SENTRY_DSN, traceRate: settings.SENTRY_TRACE_RATE }

@@ -7,4 +7,7 @@ import { mount } from './mount';
 // Asks the browser not to evict unsent work when the disk runs low.
 void navigator.storage.persist();
 
-mount(<App device={webDevice} monitor={sentryMonitor(() => import('../devices/web/sentry'))} />);
+// A private window may have no service workers, and then never becomes ready to start offline.
+const installed = navigator.serviceWorker?.ready ?? new Promise(() => {});
+
+mount(<App device={{ ...webDevice, installed }} monitor={sentryMonitor(() => import('../devices/web/sentry'))} />);

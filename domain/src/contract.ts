@@ -14,6 +14,7 @@ import { financeContract } from './finance/contract';
 import { identityContract } from './identity/contract';
 import { inventoryContract } from './inventory/contract';
 import { notificationsContract } from './notifications/contract';
+import { offlineContract } from './offline/contract';
 import { partiesContract } from './parties/contract';
 import { salesContract } from './sales/contract';
 import { setupContract } from './setup/contract';
@@ -33,6 +34,7 @@ export const contract = {
   ...identityContract,
   ...inventoryContract,
   ...notificationsContract,
+  ...offlineContract,
   ...partiesContract,
   ...salesContract,
   ...setupContract,

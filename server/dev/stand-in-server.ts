@@ -10,7 +10,7 @@ export async function createStandInServer(
   const server = await createServer({
     databaseUrl,
     secretKey: 'a key for development, known to everyone',
-    founderEmails: ['*'],
+    isFounder: () => true,
     report: (error, where) => console.error(where.operation, error),
     ports,
     ...options,

@@ -75,7 +75,7 @@ create table item_stock (
 );
 create index item_stock_low on item_stock (company_id) where low;
 create index item_stock_by_on_hand on item_stock (company_id, on_hand, item_id);
-create index item_stock_changed on item_stock (company_id, changed);
+create index item_stock_changed on item_stock (company_id, changed, item_id);
 create trigger mark_changed before update on item_stock for each row execute function mark_changed();
 
 create table stock_lots (

@@ -14,6 +14,7 @@ import { finance } from './modules/finance/module';
 import { identity } from './modules/identity/module';
 import { inventory } from './modules/inventory/module';
 import { notifications } from './modules/notifications/module';
+import { offline } from './modules/offline/module';
 import { parties } from './modules/parties/module';
 import { sales } from './modules/sales/module';
 import { setup } from './modules/setup/module';
@@ -47,6 +48,7 @@ const modules = [
   identity(async () => {}),
   inventory,
   notifications,
+  offline,
   parties,
   sales,
   setup,

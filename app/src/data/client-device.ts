@@ -25,6 +25,8 @@ export interface ClientDevice {
   newId(): string;
   /** Runs work while no other tab of the app runs work of that name. */
   exclusively<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
+  /** In a browser, resolves once the app's own files are stored for starting offline. */
+  installed?: Promise<unknown>;
   /** Between a browser's tabs. */
   tabs?: { tell(topic: string): void; listen(listener: (topic: string) => void): () => void };
   /** The network may be back, or the app has come to the front. */

@@ -7,14 +7,21 @@ import {
   type QueryName,
   type QueuedName,
 } from '@erp/domain/contract';
+import { dateIn } from '@erp/domain/core/dates';
+import { Refusal } from '@erp/domain/core/refusal';
 import { createStore } from 'zustand/vanilla';
 import { readJson, type ClientDevice } from './client-device';
+import { LocalCopy } from './local/local-copy';
+import { isLocalCursor, localAnswers } from './local/local-answers';
 import { Live } from './live';
 import type { Monitor } from './monitor';
 import { Outbox, type Queueing, type Written } from './outbox';
 import { ReadCache } from './read-cache';
 import { Session, type Me } from './session';
-import { PATIENT_TIMEOUT_MS, type Sending } from './transport';
+import { ApiError, isPassing, PATIENT_TIMEOUT_MS, type Sending } from './transport';
+
+/** How long a read waits for the server when the local copy could answer it. */
+const PATIENCE_MS = 1500;
 
 /** Cached reads belong to one person with one set of rights. */
 const ownerOf = (me?: Me) => (me?.user && me.role ? JSON.stringify([me.user.id, me.role]) : undefined);
@@ -27,6 +34,9 @@ export class Client {
   readonly live: Live;
   readonly outbox: Outbox;
   readonly cache: ReadCache;
+  /** When the local copy was last whole and stored. */
+  readonly copyState = createStore<{ syncedAt?: number }>(() => ({}));
+  copy?: LocalCopy;
   private cleanups: ((() => void) | undefined)[] = [];
   private following: Promise<void> = Promise.resolve();
   private owner?: string | null = null;
@@ -54,6 +64,11 @@ export class Client {
       session.transport.state.subscribe(({ isOnline }) => isOnline && this.catchUp()),
       live.subscribe({ name: 'me/get', input: {}, onData: (me) => void this.accept(me as Me) }),
       device.tabs?.listen((topic) => void (topic === 'session' ? session.load() : outbox.load())),
+      // Offline, the local answers include unsent work, so they change with it.
+      outbox.state.subscribe((now, before) => {
+        if (now.entries.length !== before.entries.length && !session.transport.state.getState().isOnline)
+          void this.cache.queries.invalidateQueries();
+      }),
       device.onWake(() => {
         live.connect();
         this.catchUp();
@@ -68,12 +83,43 @@ export class Client {
     for (const cleanup of this.cleanups) cleanup?.();
     this.live.disconnect();
     this.outbox.stop();
+    this.copy?.close();
     this.cache.queries.clear();
     this.cache.close();
   }
 
+  /** Asks the server. When that is away or slow, the local copy answers if it can. */
   async read<Name extends QueryName>(name: Name, input: Input<Name>): Promise<Output<Name>> {
-    return (await this.session.post(name, input)) as Output<Name>;
+    const prefersLocal = !this.session.transport.state.getState().isOnline || isLocalCursor(input);
+    const local = prefersLocal ? await this.readLocally(name, input) : undefined;
+    if (local) return local;
+
+    const remote = this.session.post(name, input) as Promise<Output<Name>>;
+    const hasAnswered = await new Promise((resolve) => {
+      const timer = setTimeout(resolve, PATIENCE_MS, false);
+      remote
+        .then(
+          () => resolve(true),
+          (error) => resolve(!isPassing(error)),
+        )
+        .finally(() => clearTimeout(timer));
+    });
+    return (hasAnswered ? undefined : await this.readLocally(name, input)) ?? remote;
+  }
+
+  async readLocally<Name extends QueryName>(name: Name, input: Input<Name>): Promise<Output<Name> | undefined> {
+    const { copy, session } = this;
+    await copy?.loaded;
+    const { me, language } = session.state.getState();
+    if (!copy?.records || copy !== this.copy || !me?.company) return undefined;
+    const today = dateIn(new Date(Date.now() + session.transport.clockError).toISOString(), me.company.timeZone);
+    try {
+      return await localAnswers(copy.records, this.outbox.state.getState().entries, today)[name]?.(input);
+    } catch (error) {
+      throw error instanceof Refusal
+        ? new ApiError(error.status, { code: error.code, message: error.text[language] })
+        : error;
+    }
   }
 
   /** Commands that may be queued go through the outbox even when online, so that there is one path. */
@@ -110,6 +156,7 @@ export class Client {
 
   private readAgain() {
     void this.cache.queries.invalidateQueries();
+    void this.copy?.sync();
   }
 
   private catchUp() {
@@ -134,6 +181,10 @@ export class Client {
 
   private async openStorage(owner?: string) {
     const store = this.device.storage.cache;
+    const email = this.session.me?.email;
+    this.copy?.close();
+    this.copy = undefined;
+    this.copyState.setState({ syncedAt: undefined });
     this.cache.close();
     // Keys carry a prefix that dies with its owner, so a tab that saves late leaves nothing that is read again.
     const prefix = await this.device.exclusively('cache owner', async () => {
@@ -144,7 +195,17 @@ export class Client {
       if (fresh) await store.set('owner', JSON.stringify({ owner, prefix: fresh }));
       return fresh;
     });
-    if (prefix) await this.cache.open(prefix);
+    if (prefix) {
+      await this.cache.open(prefix);
+      this.copy = new LocalCopy(
+        this.device,
+        prefix,
+        async (cursor) =>
+          (await this.session.post('offline/changes', { cursor }, {}, email)) as Output<'offline/changes'>,
+        (syncedAt) => void Promise.resolve(this.device.installed).then(() => this.copyState.setState({ syncedAt })),
+      );
+      void this.copy.sync();
+    }
     await this.outbox.load();
   }
 }

@@ -1,9 +1,8 @@
 import type { QueuedName } from '@erp/domain/contract';
-import { fromByteArray, toByteArray } from 'base64-js';
-import { createStore } from 'zustand/vanilla';
 import { Backoff } from './backoff';
-import { readJson, type ClientDevice } from './client-device';
+import type { ClientDevice } from './client-device';
 import { heldAmong, takesOwnId, takesTime, type OutboxEntry } from './outbox-entry';
+import { OutboxStorage } from './outbox-storage';
 import type { Session } from './session';
 import { ApiError, PATIENT_TIMEOUT_MS, type Sending } from './transport';
 
@@ -28,14 +27,12 @@ interface Waiter extends Pick<Queueing, 'isFormOpen'> {
   reject(error: ApiError): void;
 }
 
-const bytesKey = (entry: OutboxEntry) => `bytes/${entry.clientId}`;
-
 /** The signed-in person's queue of writes. Each ends applied once, or shown to them as refused. */
 export class Outbox {
-  readonly state = createStore(() => ({ entries: [] as OutboxEntry[] }));
+  readonly state;
   private readonly waiters = new Map<string, Waiter>();
   private readonly backoff = new Backoff();
-  private readonly store;
+  private readonly storage;
   private isStopped = false;
 
   constructor(
@@ -43,12 +40,13 @@ export class Outbox {
     private readonly session: Session,
     private readonly onApplied: () => void,
   ) {
-    this.store = device.storage.outbox;
+    this.storage = new OutboxStorage(device, () => session.me?.user?.id);
+    this.state = this.storage.state;
   }
 
   /** Resolves only after storage has the write. */
   async add(name: QueuedName, input: object, { isFormOpen, ...queueing }: Queueing = {}): Promise<Written<unknown>> {
-    const entry = await this.changing((entries) => this.put(entries, name, { ...input }, queueing));
+    const entry = await this.storage.changing((entries) => this.put(entries, name, { ...input }, queueing));
     const result = await new Promise((resolve, reject) => {
       const timer = setTimeout(
         resolve,
@@ -65,16 +63,18 @@ export class Outbox {
   }
 
   /** Only a refused entry can be discarded: one that is waiting may already have been applied. */
-  discard(clientId: string): Promise<void> {
-    return this.changing(async (entries) => {
+  async discard(clientId: string): Promise<void> {
+    await this.storage.changing(async (entries) => {
       const entry = entries.find((each) => each.clientId === clientId && each.refusal);
-      if (entry) await this.erase(entry);
+      if (entry) await this.storage.erase(entry);
     });
+    // What it held back now goes out, to be refused in its own words.
+    void this.send();
   }
 
   /** Reads the queue again, after another tab changed it or another person signed in. */
   load(): Promise<void> {
-    return this.device.exclusively('outbox', async () => void (await this.read()));
+    return this.storage.load();
   }
 
   /** Sends all that can be sent, in order. A passing fault stops it, and it tries again later by itself. */
@@ -118,23 +118,22 @@ export class Outbox {
     // Getting a token first also brings the server's time, when the app has just started.
     await this.session.tokenOf(author);
     const at = takesTime(name) && { at: new Date(entry.createdAt + this.session.transport.clockError).toISOString() };
-    const bytes =
-      contentType && (toByteArray((await this.store.get(bytesKey(entry))) ?? '') as Uint8Array<ArrayBuffer>);
+    const bytes = contentType && (await this.storage.bytesOf(entry));
     const sending = bytes ? { upload: { contentType, bytes }, timeoutMs: PATIENT_TIMEOUT_MS } : {};
     try {
       const result = await this.session.post(name, { ...at, ...entry.input, clientId }, sending, author);
-      await this.changing(() => this.erase(entry));
+      await this.storage.changing(() => this.storage.erase(entry));
       this.waiters.get(clientId)?.resolve(result);
     } catch (error) {
       if (!(error instanceof ApiError) || error.isPassing || error.failure.code === 'no_membership') throw error;
-      await this.changing(async (entries) => {
+      await this.storage.changing(async (entries) => {
         const waiter = this.waiters.get(clientId);
         const returnsToForm = waiter?.isFormOpen?.();
         if (returnsToForm) waiter?.reject(error);
         const refused = { ...entry, refusal: error.failure };
         const holdsOthers =
           heldAmong([refused, ...entries.filter((each) => each.key > entry.key && !each.refusal)]).size > 0;
-        await (returnsToForm && !holdsOthers ? this.erase(entry) : this.store.set(entry.key, JSON.stringify(refused)));
+        await (returnsToForm && !holdsOthers ? this.storage.erase(entry) : this.storage.save(refused));
       });
     }
   }
@@ -161,31 +160,7 @@ export class Outbox {
       creates,
       contentType: upload?.contentType,
     };
-    if (upload) await this.store.set(bytesKey(entry), fromByteArray(upload.bytes));
-    await this.store.set(entry.key, JSON.stringify(entry));
+    await this.storage.save(entry, upload?.bytes);
     return entry;
-  }
-
-  private async erase(entry: OutboxEntry) {
-    await this.store.remove(entry.key);
-    if (entry.contentType) await this.store.remove(bytesKey(entry));
-  }
-
-  private async read(): Promise<OutboxEntry[]> {
-    const keys = (await this.store.keys()).filter((key) => this.isOwn(key)).sort();
-    const stored = await Promise.all(keys.map((key) => readJson<OutboxEntry>(this.store, key)));
-    const entries = stored.flatMap((entry) => (entry && this.isOwn(entry.key) ? entry : []));
-    this.state.setState({ entries });
-    return entries;
-  }
-
-  /** Storage is the only truth, since another tab may have changed it. */
-  private changing<Result>(change: (entries: OutboxEntry[]) => Promise<Result>): Promise<Result> {
-    return this.device.exclusively('outbox', async () => {
-      const result = await change(await this.read());
-      await this.read();
-      this.device.tabs?.tell('outbox');
-      return result;
-    });
   }
 }

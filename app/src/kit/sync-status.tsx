@@ -2,7 +2,7 @@ import { msg } from '@erp/domain/core/text';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect, useState } from 'react';
-import { useIsOnline, useOutboxEntries } from '../data/use-client';
+import { useClient, useIsOnline, useOutboxEntries } from '../data/use-client';
 import type { Read } from '../data/use-read';
 import { Badge } from '../ui/badge';
 import { joined } from '../ui/language';
@@ -34,6 +34,7 @@ function useHasLasted(isSo: boolean): boolean {
 /** How fresh a screen is, and what the outbox holds. It shows nothing when all is well. */
 export function SyncStatus({ read, showsOutbox }: { read?: Read<unknown>; showsOutbox: boolean }) {
   const go = useGo();
+  const { syncedAt = Infinity } = useClient().copyState.getState();
   const format = useFormat();
   const isOnline = useIsOnline();
   const entries = useOutboxEntries();
@@ -44,9 +45,10 @@ export function SyncStatus({ read, showsOutbox }: { read?: Read<unknown>; showsO
   const isStale = !isOnline || Boolean(read?.error && read.data);
   if (!isStale && !isSyncing && !isWaiting && !refused) return null;
 
+  // An answer from the local copy is as old as the copy, however lately it was read.
+  const updatedAt = Math.min(read?.updatedAt ?? 0, syncedAt);
   const lastUpdated =
-    Boolean(read?.data && read.updatedAt) &&
-    m.lastUpdated({ time: format.instant(new Date(read?.updatedAt ?? 0).toISOString()) });
+    Boolean(read?.data && read.updatedAt) && m.lastUpdated({ time: format.instant(new Date(updatedAt).toISOString()) });
   return (
     <Inline wrap gap={0} style={{ columnGap: space(2), paddingHorizontal: space(4), paddingBottom: space(2) }}>
       {isStale && <Badge tone="warning" icon={CloudOff} label={joined(!isOnline && m.offline, lastUpdated)} />}

@@ -14,7 +14,7 @@ import type { Keys } from './keys';
 
 /** The settings that use cases read. */
 export interface Deployment {
-  founderEmails: readonly string[];
+  isFounder: (email: string) => boolean;
   publicUrl?: string;
   appMonitoring?: { dsn: string; traceRate: number };
 }

@@ -52,8 +52,8 @@ afterAll(async () => {
 let tokens = {};
 let company;
 
-async function send(path, input) {
-  const headers = { 'content-type': 'application/json', authorization: `Bearer ${tokens.accessToken}` };
+async function send(path, input, { accessToken } = tokens) {
+  const headers = { 'content-type': 'application/json', authorization: `Bearer ${accessToken}` };
   const sent = request(`${server.address}/${path}`, {
     method: input ? 'POST' : 'GET',
     ca: readFileSync(cert),
@@ -75,6 +75,13 @@ test('a founder signs in over TLS, by a code from a real mail server, and invite
   await send('users/save', { email: 'tai@test.example', fullName: 'Tai', roleId: role.id });
   await expect.poll(() => smtp.mails[0].to).toBe('tai@test.example');
   expect(smtp.mails[0].raw.replaceAll('=\r\n', '')).toContain('added you to Ban Mai. Open https://erp.test.example');
+});
+
+test('an address that is not listed cannot claim the server', async () => {
+  const email = 'stranger@test.example';
+  await send('auth/otp/request', { email });
+  const { body } = await send('auth/otp/verify', { email, code: smtp.codeFor(email) });
+  expect(await send('company/create', { name: 'Mine', warehouseName: 'Kho' }, body)).toMatchObject({ status: 403 });
 });
 
 test('it serves the web app at any record’s address, under a content policy', async () => {

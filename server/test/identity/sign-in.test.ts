@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { race, refusal, testServer, uniqueEmail } from '../support/test-server';
 
 const server = await testServer();
-const guarded = await testServer({ founderEmails: ['owner@test.example'] });
+const guarded = await testServer({ isFounder: (email) => email === 'owner@test.example' });
 
 async function post(name, payload = {}, headers = {}, to = server) {
   const reply = await to.http.inject({ method: 'POST', url: `/${name}`, payload, headers });

@@ -11,7 +11,10 @@ import { newTestDatabase } from './databases';
 // The server that end-to-end tests run against, as a child process that lives as long as its parent listens.
 const databaseUrl = await newTestDatabase();
 await migrate(databaseUrl);
-const server = await createStandInServer(databaseUrl, { http: { forceCloseConnections: true } });
+const server = await createStandInServer(databaseUrl, {
+  isFounder: (email) => !email.includes('@outside.'),
+  http: { forceCloseConnections: true },
+});
 await addSecurityHeaders(server.http);
 addDevRoutes(server);
 if (process.argv.includes('--web'))

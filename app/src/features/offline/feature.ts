@@ -1,6 +1,7 @@
 import { outboxRoute } from '../../kit/pending-writes';
-import { screen, type Feature } from '../../kit/routes';
+import { inSlot, screen, type Feature } from '../../kit/routes';
 
 export const offlineFeature: Feature = {
   screens: [screen(outboxRoute, 'member', () => import('./outbox-screen'))],
+  slots: [inSlot('profile', 0, 'member', () => import('./offline-readiness'))],
 };

@@ -8,8 +8,14 @@ const DEFAULT_LIMIT = 50;
 /** No stored text holds NUL. */
 const SEPARATOR = '\0';
 
-const brokenCursor = () =>
+export const brokenCursor = () =>
   malformed('cursor', msg('Không phải con trỏ của danh sách này', 'This is not a cursor of this list'));
+
+/** Only the database can tell whether a cursor's values fit their columns. */
+export const blamingCursor = <Rows>(cursor: string | null | undefined, reading: Promise<Rows>): Promise<Rows> =>
+  reading.catch((error: unknown) => {
+    throw cursor && error instanceof pg.DatabaseError && error.code?.startsWith('22') ? brokenCursor() : error;
+  });
 
 /**
  * One page in the order of `by`: columns that are never null, the last of which is unique.
@@ -30,13 +36,13 @@ export async function pageOfRows<DB, Table extends keyof DB, Row>(
   }
 
   const position = sql<string[]>`array[${sql.join(columns.map((column) => sql`${column}::text`))}]`;
-  const rows = (await page
-    .select(sql<string>`to_json(${position})::text`.as('pagePosition'))
-    .limit(limit + 1)
-    .execute()
-    .catch((error: unknown) => {
-      throw cursor && error instanceof pg.DatabaseError && error.code?.startsWith('22') ? brokenCursor() : error;
-    })) as (Row & { pagePosition: string })[];
+  const rows = (await blamingCursor(
+    cursor,
+    page
+      .select(sql<string>`to_json(${position})::text`.as('pagePosition'))
+      .limit(limit + 1)
+      .execute(),
+  )) as (Row & { pagePosition: string })[];
 
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   const nextCursor =

@@ -1,8 +1,8 @@
 import type { SessionCtx } from '../../kernel/context';
 import type { Handler, UseCase } from '../../kernel/handlers';
 
-export const canCreateCompany = ({ services: { founderEmails }, email, member }: SessionCtx): boolean =>
-  !member && (founderEmails.includes('*') || founderEmails.includes(email));
+export const canCreateCompany = ({ services: { isFounder }, email, member }: SessionCtx): boolean =>
+  !member && isFounder(email);
 
 export const getMe: Handler<'me/get'> = async (session) => ({
   email: session.email,
