@@ -2,10 +2,13 @@ create table accounts (
   company_id uuid not null default current_company() references companies,
   -- What code and journal lines call it. Its code and name are the company's to change.
   key text not null,
-  code text not null,
+  code text collate "C" not null,
   name text not null,
   kind text not null check (kind in ('money', 'asset', 'liability', 'equity', 'revenue', 'cogs', 'opex')),
-  primary key (company_id, key)
+  bank_bin text,
+  bank_number text,
+  primary key (company_id, key),
+  constraint accounts_code unique (company_id, code)
 );
 
 create table expense_categories (
@@ -17,6 +20,23 @@ create table expense_categories (
   primary key (company_id, id),
   constraint expense_categories_code unique (company_id, code)
 );
+
+create table lock_dates (
+  company_id uuid not null default current_company(),
+  id uuid not null,
+  lock_date date,
+  reopens boolean not null,
+  reason text check (reason is not null or not reopens),
+  user_id uuid not null,
+  at timestamptz not null,
+  primary key (company_id, id),
+  foreign key (company_id, user_id) references users
+);
+create trigger append_only before update or delete on lock_dates execute function refuse_change();
+
+-- Postings share this lock and closing takes it alone, so nothing slips into a month as it closes.
+create function books_lock() returns bigint language sql stable
+return hashtextextended('books ' || current_company(), 0);
 
 create table journal_entries (
   company_id uuid not null default current_company(),
@@ -35,6 +55,8 @@ create table journal_entries (
 );
 create index journal_entries_by_date on journal_entries (company_id, date, id);
 create index journal_entries_by_source on journal_entries (company_id, source_id);
+create index journal_entries_by_reference on journal_entries (company_id, reference);
+create index journal_entries_by_hand on journal_entries (company_id, date, id) where source_type = 'entry';
 create unique index journal_entries_reversed_once on journal_entries (company_id, reverses_id) where reverses_id is not null;
 create trigger append_only before update or delete on journal_entries execute function refuse_change();
 
@@ -50,12 +72,19 @@ create table journal_lines (
   category text not null default '',
   -- The customer, supplier or member of staff whose debt this changes.
   party_id uuid,
+  view text generated always as (case
+    when account in ('revenue', 'returns') then 'revenue'
+    when account in ('cogs', 'opex') then account
+    when category in ('cash_in', 'cash_out') then category
+  end) stored,
   primary key (company_id, entry_id, line_no),
   foreign key (company_id, entry_id) references journal_entries deferrable initially deferred,
   foreign key (company_id, account) references accounts
 );
 create index journal_lines_by_account on journal_lines (company_id, account, date, entry_id);
-create index journal_lines_by_party on journal_lines (company_id, party_id, date) where party_id is not null;
+create index journal_lines_by_party on journal_lines (company_id, party_id, date, entry_id, line_no) include (account, amount)
+  where party_id is not null;
+create index journal_lines_by_view on journal_lines (company_id, view, date, entry_id, line_no) where view is not null;
 create trigger append_only before update or delete on journal_lines execute function refuse_change();
 
 -- Reports read these sums, so they cost the same in the fifth year as in the first.
@@ -77,6 +106,11 @@ declare
 begin
   if exists (select from added group by company_id, entry_id having sum(amount) <> 0) then
     raise exception 'a journal entry must balance';
+  end if;
+
+  perform pg_advisory_xact_lock_shared(books_lock());
+  if (select min(date) from added) <= (select lock_date from companies where id = current_company()) then
+    raise check_violation using message = 'the period is closed', constraint = 'journal_lines_open_period';
   end if;
 
   -- Each open transaction adds to rows of its own, so postings neither queue nor deadlock on a total.

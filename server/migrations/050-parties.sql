@@ -20,3 +20,7 @@ create index parties_by_tax_code on parties (company_id, tax_code) where tax_cod
 create index parties_search on parties using gin (search_text gin_trgm_ops) with (fastupdate = off);
 create index parties_changed on parties (company_id, changed, id);
 create trigger mark_changed before update on parties for each row execute function mark_changed();
+
+-- How people search for a party's document: 42 finds SO-00042.
+create function digits_of(number text) returns text language sql immutable strict
+return coalesce(ltrim(substring(number from '(\d+)\D*$'), '0'), '');

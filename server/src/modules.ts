@@ -10,7 +10,9 @@ import { attendance } from './modules/attendance/module';
 import { production } from './modules/production/module';
 import { ledger } from './modules/ledger/module';
 import { reports } from './modules/reports/module';
+import { invoiceApproval } from './modules/finance/invoice-approval';
 import { finance } from './modules/finance/module';
+import { budgetApproval } from './modules/finance/submit-budget';
 import { identity } from './modules/identity/module';
 import { inventory } from './modules/inventory/module';
 import { notifications } from './modules/notifications/module';
@@ -26,11 +28,13 @@ const approvalKinds: ApprovalKinds = {
   overtime: requestApproval,
   expense: requestApproval,
   spend: requestApproval,
+  invoice: invoiceApproval,
+  budget: budgetApproval,
 };
 
 const fileSources: FileSources = {
   request: ['approvals/forRecord'],
-  invoice: ['approvals/forRecord'],
+  invoice: ['invoices/get', 'approvals/forRecord'],
   attendance: [],
   user: [],
 };

@@ -4,8 +4,9 @@ import { defineFields, reveals, type Field } from '../core/fields';
 import { id, instant, money, name } from '../core/schemas';
 import { msg } from '../core/text';
 import { storedFile } from '../files/entities';
+import { budgetFields } from '../finance/fields';
 import { approvalTypes, type ApprovalType } from '../identity/roles';
-import { itemFields } from '../inventory/items';
+import { fieldsBehind } from '../ledger/figures';
 import { requestFields, requestLabels } from '../requests/fields';
 
 export const approvalLabel = msg('Yêu cầu duyệt', 'Approval');
@@ -44,9 +45,9 @@ const amountFields: Record<Subject, Field[]> = {
   overtime: [],
   expense: [requestFields.expense.amount],
   spend: [requestFields.spend.amount],
-  receivable: [itemFields.price],
-  payable: [],
-  budget: [],
+  receivable: fieldsBehind.receivable,
+  payable: fieldsBehind.payable,
+  budget: [budgetFields.amount],
 };
 
 export const revealedByAmount = (subject: Subject): Field[] => [approvalFields.amount, ...amountFields[subject]];

@@ -7,6 +7,8 @@ export type PartyKind = 'customer' | 'supplier';
 
 export const partyLabels = { customer: msg('Khách hàng', 'Customer'), supplier: msg('Nhà cung cấp', 'Supplier') };
 
+export const partyLabel = msg('Khách hàng hoặc nhà cung cấp', 'Customer or supplier');
+
 const labels = {
   code: msg('Mã', 'Code'),
   name: msg('Tên', 'Name'),

@@ -5,7 +5,7 @@ import { code, date, figure, id, instant, MAX_LINES, money, name, note, positive
 import { msg } from '../core/text';
 import { itemFields } from '../inventory/items';
 
-export const orderLabel = msg('Đơn hàng', 'Order');
+export { orderLabel } from './fields';
 
 export const orderStatusLabels = {
   draft: msg('Nháp', 'Draft'),

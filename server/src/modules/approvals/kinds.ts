@@ -28,4 +28,4 @@ export interface ApprovalKind {
   describe(ctx: Ctx, approval: ApprovalRow): Promise<ApprovalDescription>;
 }
 
-export type ApprovalKinds = Partial<Record<ApprovalType, ApprovalKind>>;
+export type ApprovalKinds = Record<ApprovalType, ApprovalKind>;

@@ -2,28 +2,40 @@ import { addDays } from '@erp/domain/core/dates';
 import type { Ctx } from '../../kernel/context';
 import { nextNumber } from '../../kernel/db/numbers';
 import { insertRows, newId } from '../../kernel/db/rows';
-import { credit, debit, postEntries } from '../ledger/post-entries';
+import { postEntries } from '../ledger/post-entries';
 import { getParty } from '../parties/read-parties';
+import { saleLines } from './invoice-lines';
 
-interface Delivery {
+/** A delivery or a return. */
+export interface Shipment {
   orderId: string;
+  voucherId?: string;
   customerId: string;
   net: number;
   vat: number;
 }
 
 /** The receivable that a delivery makes. It needs no approval, since the order had its own. */
-export async function invoiceDelivery(ctx: Ctx, { orderId, customerId: partyId, net, vat }: Delivery) {
+export async function invoiceDelivery(ctx: Ctx, { customerId: partyId, net, ...shipment }: Shipment): Promise<void> {
   const [customer, number] = await Promise.all([getParty(ctx, 'customer', partyId), nextNumber(ctx.db, 'invoice')]);
-  const id = newId();
-  const amount = net + vat;
-  const dates = { date: ctx.today, dueDate: addDays(ctx.today, customer.paymentTermsDays), createdAt: ctx.now };
-  const lines = [debit('receivable', amount, { partyId }), credit('revenue', net), credit('outputVat', vat)];
+  const amount = net + shipment.vat;
+  const invoice = {
+    ...shipment,
+    id: newId(),
+    kind: 'receivable',
+    origin: 'delivery',
+    partyId,
+    number,
+    amount,
+    status: amount ? 'approved' : 'paid',
+    date: ctx.today,
+    postedOn: ctx.today,
+    dueDate: addDays(ctx.today, customer.paymentTermsDays),
+    userId: ctx.user.id,
+    createdAt: ctx.now,
+  } as const;
   await Promise.all([
-    insertRows(ctx.db, 'invoices', [
-      { id, kind: 'receivable', partyId, number, amount, vat, status: amount ? 'approved' : 'paid', orderId, ...dates },
-    ]),
-    postEntries(ctx, [{ sourceType: 'invoice', sourceId: id, reference: number, lines }]),
+    insertRows(ctx.db, 'invoices', [invoice]),
+    postEntries(ctx, [{ sourceType: 'invoice', sourceId: invoice.id, reference: number, lines: saleLines(invoice) }]),
   ]);
-  return { id, number };
 }

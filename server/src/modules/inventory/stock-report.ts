@@ -54,9 +54,8 @@ export const stockReportTotals: UseCase<'stock/reportTotals'> = async (ctx, peri
     totalsOf(ctx, { from: FIRST_DAY, to: addDays(period.from, -1) }),
     totalsOf(ctx, period),
   ]);
-  const sum = (totals: typeof during, side: 'debit' | 'credit') =>
-    sumMoney(totals.filter((total) => total.account === 'stock').map((total) => total[side]));
-  const openingValue = sum(before, 'debit') - sum(before, 'credit');
-  const [inValue, outValue] = [sum(during, 'debit'), sum(during, 'credit')];
+  const stock = { account: 'stock' };
+  const openingValue = before.net(stock);
+  const [inValue, outValue] = [during.side('debit', stock), during.side('credit', stock)];
   return { openingValue, inValue, outValue, closingValue: sumMoney([openingValue, inValue, -outValue]) };
 };

@@ -2,14 +2,17 @@ import { unique } from '@erp/domain/core/collections';
 import { addDays } from '@erp/domain/core/dates';
 import { MAX_MONEY } from '@erp/domain/core/numbers';
 import type { RecordType } from '@erp/domain/core/records';
-import { overLimit } from '@erp/domain/core/refusal';
+import { overLimit, refused } from '@erp/domain/core/refusal';
+import { msg } from '@erp/domain/core/text';
 import type { StandardAccount } from '@erp/domain/ledger/accounts';
 import { sql } from 'kysely';
 import type { Ctx } from '../../kernel/context';
-import { anyOf, insertRows, newId } from '../../kernel/db/rows';
+import { anyOf, guardedBy, insertRows, newId } from '../../kernel/db/rows';
 
 /** Smaller amounts skip the check of balances: it takes 100,000 of them to reach the limit. */
 const LARGE_AMOUNT = 1e10;
+
+const justClosed = msg('Kỳ này vừa được khóa sổ. Hãy gửi lại.', 'That period has just been closed. Send this again.');
 
 export interface Line {
   /** A standard account, or the key of one that the company added. */
@@ -36,6 +39,9 @@ export interface Entry {
 type Split = Pick<Line, 'category' | 'partyId'>;
 export const debit = (account: Line['account'], amount: number, split?: Split): Line => ({ account, amount, ...split });
 export const credit = (account: Line['account'], amount: number, split?: Split): Line => debit(account, -amount, split);
+
+/** The category of an entry's cash and bank lines, from their sum. Money moved between own accounts is no cash flow. */
+export const cashFlowOf = (netDebit: number) => (netDebit > 0 ? 'cash_in' : netDebit < 0 ? 'cash_out' : undefined);
 
 /** A document's own date or, if that month is closed, the first day after the lock date. */
 export const postingDate = ({ company: { lockDate } }: Ctx, date: string): string =>
@@ -82,7 +88,10 @@ export async function postEntries(ctx: Ctx, entries: readonly Entry[]): Promise<
       'journalEntries',
       posted.map(({ lines: _lines, ...entry }) => ({ ...entry, userId: ctx.user.id, createdAt: ctx.now })),
     ),
-    insertRows(ctx.db, 'journalLines', lines),
+    guardedBy(
+      { journal_lines_open_period: () => refused('period_closed', justClosed) },
+      insertRows(ctx.db, 'journalLines', lines),
+    ),
   ]);
   const large = lines.filter((line) => Math.abs(line.amount) >= LARGE_AMOUNT);
   if (large.length) await refuseBalancesOverLimit(ctx, unique(large.map((line) => line.account)));

@@ -1,10 +1,19 @@
 import type { RecordType } from '@erp/domain/core/records';
-import type { AccountKind } from '@erp/domain/ledger/accounts';
-import type { Generated } from 'kysely';
+import type { Account } from '@erp/domain/ledger/accounts';
+import type { LedgerView } from '@erp/domain/ledger/journal';
+import type { Generated, GeneratedAlways } from 'kysely';
 
 declare module '../../kernel/db/tables' {
   interface Tables {
-    accounts: { key: string; code: string; name: string; kind: AccountKind };
+    accounts: Account;
+    lockDates: {
+      id: string;
+      lockDate: string | null;
+      reopens: boolean;
+      reason: string | null;
+      userId: string;
+      at: string;
+    };
     expenseCategories: { id: string; code: string; name: string; archived: Generated<boolean> };
     journalEntries: {
       id: string;
@@ -25,6 +34,7 @@ declare module '../../kernel/db/tables' {
       amount: number;
       category: string;
       partyId: string | null;
+      view: GeneratedAlways<LedgerView | null>;
     };
     ledgerTotals: {
       span: 'day' | 'month';

@@ -1,0 +1,100 @@
+import { groupBy } from '@erp/domain/core/collections';
+import { sumMoney } from '@erp/domain/core/numbers';
+import { found } from '@erp/domain/core/refusal';
+import { entryLabel, topicOf, type Entry } from '@erp/domain/ledger/journal';
+import { ALL_TIME } from '@erp/domain/reports/periods';
+import { sql } from 'kysely';
+import type { Ctx } from '../../kernel/context';
+import { pageOfRows } from '../../kernel/db/page';
+import { anyOf } from '../../kernel/db/rows';
+import { foldsToWords } from '../../kernel/db/search';
+import type { UseCase } from '../../kernel/handlers';
+
+/** The customer, supplier or member of staff on a line. */
+export const partyNameOn = (line: string) => sql<string | null>`coalesce(
+  (select name from parties where id = ${sql.ref(`${line}.partyId`)}),
+  (select full_name from users where id = ${sql.ref(`${line}.partyId`)}))`;
+
+export const lineCategoryName = sql<string | null>`(
+  select name from expense_categories where code = journal_lines.category and journal_lines.account = 'opex')`;
+
+/** Newest first. */
+async function entriesOf(ctx: Ctx, ids: string[]): Promise<Entry[]> {
+  const [entries, allLines] = await Promise.all([
+    ctx.db
+      .selectFrom('journalEntries as entry')
+      .selectAll()
+      .select([
+        sql<string>`(select full_name from users where id = entry.user_id)`.as('userName'),
+        sql<string | null>`(select id from journal_entries where reverses_id = entry.id)`.as('reversedById'),
+      ])
+      .where('id', '=', anyOf(ids))
+      .execute(),
+    ctx.db
+      .selectFrom('journalLines')
+      .select([
+        'entryId',
+        'lineNo',
+        'account',
+        'amount',
+        sql<string>`(select code from accounts where key = account)`.as('accountCode'),
+        sql<string>`(select name from accounts where key = account)`.as('accountName'),
+        lineCategoryName.as('categoryName'),
+        partyNameOn('journalLines').as('partyName'),
+      ])
+      .where('entryId', '=', anyOf(ids))
+      .execute(),
+  ]);
+  const debitsFirst = allLines.sort((a, b) => Math.sign(b.amount) - Math.sign(a.amount) || a.lineNo - b.lineNo);
+  const linesOf = groupBy(debitsFirst, (line) => line.entryId);
+  return entries
+    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
+    .map((entry) => {
+      const lines = linesOf.get(entry.id) ?? [];
+      const amount = sumMoney(lines.map((line) => Math.max(line.amount, 0)));
+      return { ...entry, lines, amount, topic: topicOf(lines.map((line) => line.account)) };
+    });
+}
+
+/** A document's whole number, or words of a manual entry. Both have an index, which words of any entry would not. */
+async function idsMatching(ctx: Ctx, search: string): Promise<string[]> {
+  const entries = ctx.db.selectFrom('journalEntries').select('id');
+  const rows = await entries
+    .where('reference', '=', anyOf([search, search.toUpperCase()]))
+    .union(entries.where('sourceType', '=', sql.lit('entry')).where(foldsToWords(['reference', 'memo'], search)))
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+export const listJournal: UseCase<'journal/list'> = async (ctx, { account, manual, search, ...input }) => {
+  const { from = ALL_TIME.from, to = ALL_TIME.to } = input;
+  const entries = ctx.db.selectFrom('journalEntries');
+  const byHand = entries.where('sourceType', '=', sql.lit('entry'));
+  const dated = account
+    ? ctx.db
+        .selectFrom('journalLines')
+        .select(['entryId as id', 'date'])
+        .where('account', '=', account)
+        .$if(Boolean(manual), (lines) => lines.where('entryId', 'in', byHand.select('id')))
+        .as('dated')
+    : (manual ? byHand : entries).select(['id', 'date']).as('dated');
+  const matching = search ? await idsMatching(ctx, search) : [];
+  const listed = ctx.db
+    .selectFrom(dated)
+    .select('id')
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .$if(Boolean(search), (all) => all.where('id', '=', anyOf(matching)))
+    .groupBy(['date', 'id']);
+  const { rows, nextCursor } = await pageOfRows(listed, input, { by: ['date', 'id'], descending: true });
+  return {
+    rows: await entriesOf(
+      ctx,
+      rows.map((row) => row.id),
+    ),
+    nextCursor,
+  };
+};
+
+export const getEntry: UseCase<'journal/get'> = async (ctx, { id }) =>
+  found((await entriesOf(ctx, [id]))[0], entryLabel);

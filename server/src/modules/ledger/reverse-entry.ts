@@ -1,0 +1,20 @@
+import type { Ctx } from '../../kernel/context';
+import { postEntries, type Entry, type Line } from './post-entries';
+
+/** The lines that undo an entry. Each keeps its category, so a reversed receipt lowers cash in and is not cash out. */
+export async function mirrorOf(ctx: Ctx, entryId: string): Promise<Line[]> {
+  const lines = await ctx.db
+    .selectFrom('journalLines')
+    .select(['account', 'amount', 'category', 'partyId'])
+    .where('entryId', '=', entryId)
+    .orderBy('lineNo')
+    .execute();
+  return lines.map((line) => ({ ...line, amount: -line.amount }));
+}
+
+/** Mirrors the entry with which a document was first posted. */
+export async function reverseEntryOf(ctx: Ctx, sourceId: string, reversal: Omit<Entry, 'lines'>): Promise<void> {
+  const entries = await ctx.db.selectFrom('journalEntries').select('id').where('sourceId', '=', sourceId).execute();
+  const [first] = entries.map(({ id }) => id).sort();
+  if (first) await postEntries(ctx, [{ ...reversal, reversesId: first, lines: await mirrorOf(ctx, first) }]);
+}
