@@ -10,6 +10,8 @@ import { inventoryFeature } from '../features/inventory/feature';
 import { notificationsFeature } from '../features/notifications/feature';
 import { offlineFeature } from '../features/offline/feature';
 import { partiesFeature } from '../features/parties/feature';
+import { ledgerFeature } from '../features/ledger/feature';
+import { reportsFeature } from '../features/reports/feature';
 import { salesFeature } from '../features/sales/feature';
 import type { Feature } from '../kit/routes';
 
@@ -26,7 +28,9 @@ const all: Feature[] = [
   salesFeature,
   inventoryFeature,
   productionFeature,
+  reportsFeature,
   financeFeature,
+  ledgerFeature,
   partiesFeature,
   identityFeature,
   auditFeature,
