@@ -56,6 +56,8 @@ export interface MenuEntry {
   label: Text;
   icon: Glyph;
   to: Link;
+  /** Narrows who is shown it, where more people may open the screen than need it in their menu. */
+  access?: Access;
   /** A hook for the number on its badge. */
   useCount?: () => number | undefined;
 }

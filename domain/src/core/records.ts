@@ -17,6 +17,7 @@ export const recordTypes = [
   'productionLine',
   'productionOrder',
   'attendance',
+  'shift',
   'user',
 ] as const;
 export type RecordType = (typeof recordTypes)[number];

@@ -37,6 +37,9 @@ function recordNameOf(name: OperationName, result: Record<string, unknown> = {})
   return key ? String(result[key]) : null;
 }
 
+const withoutSecrets = (name: OperationName, side: 'input' | 'output', value: unknown) =>
+  project(operationOf(name)[side], value, (tag) => tag.kind !== 'secret');
+
 function rowOf(ctx: Ctx, command: SentCommand, outcome: Outcome) {
   const result = 'result' in outcome ? (outcome.result as Record<string, unknown>) : undefined;
   return {
@@ -45,7 +48,7 @@ function rowOf(ctx: Ctx, command: SentCommand, outcome: Outcome) {
     operation: command.name,
     recordId: id.safeParse(command.input.id ?? result?.id).data ?? null,
     recordName: recordNameOf(command.name, result),
-    input: json(project(operationOf(command.name).input, command.input, (tag) => tag.kind !== 'secret')),
+    input: json(withoutSecrets(command.name, 'input', command.input)),
     at: ctx.now,
     refused: !result,
     clientId: ctx.clientId,
@@ -58,7 +61,7 @@ function rowOf(ctx: Ctx, command: SentCommand, outcome: Outcome) {
 export async function logCommand(ctx: Ctx, command: SentCommand, result: unknown): Promise<void> {
   await ctx.db
     .insertInto('commands')
-    .values(rowOf(ctx, command, { result }))
+    .values(rowOf(ctx, command, { result: withoutSecrets(command.name, 'output', result) }))
     .execute();
 }
 
