@@ -41,7 +41,7 @@ export const decide =
     const outcome = { status: decision, approverId: ctx.user.id, reason: reason || null, decidedAt: ctx.now };
     const decided = { ...approval, ...outcome, approverName: ctx.user.fullName };
     await ctx.db.updateTable('approvals').set(outcome).where('id', '=', id).execute();
-    await kinds[approval.type]?.decided(ctx, decided);
+    await kinds[approval.type].decided(ctx, decided);
     await tellRequester(ctx, decided);
     return presented(ctx, decided, route);
   };

@@ -38,15 +38,15 @@ export const getApproval =
     if (!visible) throw notFound(approvalLabel);
     const { approval, route } = visible;
     const [description, files, rounds] = await Promise.all([
-      kinds[approval.type]?.describe(ctx, approval),
+      kinds[approval.type].describe(ctx, approval),
       filesOf(ctx, approval.refId),
       namedApprovals(ctx).where('refId', '=', approval.refId).orderBy('approvals.id').execute(),
     ]);
     return {
       ...presented(ctx, approval, route),
-      facts: shownFacts(ctx, description?.facts),
-      consequences: shownFacts(ctx, description?.consequences),
-      attachments: (description?.filesReveal ?? []).every(ctx.sees) ? files : [],
+      facts: shownFacts(ctx, description.facts),
+      consequences: shownFacts(ctx, description.consequences),
+      attachments: (description.filesReveal ?? []).every(ctx.sees) ? files : [],
       history: rounds.flatMap(stepsOf),
     };
   };
