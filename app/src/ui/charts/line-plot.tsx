@@ -89,6 +89,7 @@ export function LinePlot({
       </Svg>
       <GestureHandlerRootView style={{ position: 'absolute', left: LEFT, width }}>
         <LineChart.Provider
+          key={width}
           data={data}
           yRange={{ min, max }}
           onCurrentIndexChange={(index) => index >= 0 && onCursor(Math.min(index, last))}
@@ -96,14 +97,17 @@ export function LinePlot({
           <LineChart.Group>
             {lines.map(({ tone }, index) => (
               <LineChart key={tone} id={tone} width={width} height={HEIGHT + UNDER_LINES} yGutter={GUTTER}>
+                {index === 0 && (
+                  <Svg width={width} height={y(0)} style={StyleSheet.absoluteFill}>
+                    <LineChart.Gradient color={colors[tone]} />
+                  </Svg>
+                )}
                 <LineChart.Path
                   color={colors[tone]}
                   width={2.5}
                   showInactivePath={false}
-                  pathProps={{ isTransitionEnabled: false, strokeDasharray: index ? '6 4' : undefined }}
-                >
-                  {index === 0 && <LineChart.Gradient />}
-                </LineChart.Path>
+                  pathProps={{ strokeDasharray: index ? '6 4' : undefined }}
+                />
                 {index === lines.length - 1 && (
                   <LineChart.Cursor type="line" minDurationMs={60}>
                     <LineChart.HoverTrap />

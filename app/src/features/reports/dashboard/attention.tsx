@@ -19,7 +19,7 @@ const FEW = { limit: 20 };
 
 const m = {
   title: msg('Cần chú ý', 'Needs attention'),
-  receivable: msg('Khách hàng nợ quá hạn', 'Customers are late with'),
+  receivable: msg('Khách hàng nợ quá hạn', 'Overdue from customers'),
   payable: msg('Đến hạn trả nhà cung cấp', 'Due to suppliers'),
   overBudget: msg('Vượt ngân sách tháng này', 'Over this month’s budget'),
   nothing: msg('Không có gì cần xử lý', 'Nothing needs attention'),
