@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { defineConfig, mergeConfig, type Plugin } from 'vite';
+import { build, defineConfig, mergeConfig, type Plugin } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { reactNativeWeb } from './web/react-native-web.mts';
 
@@ -15,6 +15,23 @@ const precompress: Plugin = {
       .filter((file) => /\.(js|css|wasm)$/.test(file))
       .map((file) => join(outDir, 'assets', file));
     for (const path of paths) writeFileSync(`${path}.gz`, gzipSync(readFileSync(path), { level: 9 }));
+  },
+};
+
+/** A script of its own, since the generated service worker can only import classic scripts. */
+const pushWorker: Plugin = {
+  name: 'push worker',
+  async writeBundle() {
+    const lib = {
+      entry: join(import.meta.dirname, 'web/push-worker.ts'),
+      name: 'push',
+      fileName: () => 'push-worker.js',
+    };
+    await build({
+      configFile: false,
+      logLevel: 'warn',
+      build: { outDir, emptyOutDir: false, lib: { ...lib, formats: ['iife'] } },
+    });
   },
 };
 
@@ -32,6 +49,7 @@ const serviceWorker = VitePWA({
   workbox: {
     globPatterns: ['**/*.{js,css,html,svg,woff2,wasm}'],
     navigateFallbackDenylist: [/^\/(health|openapi\.json)/],
+    importScripts: ['push-worker.js'],
     clientsClaim: true,
     sourcemap: false,
   },
@@ -41,7 +59,7 @@ export default defineConfig(
   mergeConfig(reactNativeWeb({ isDev: false }), {
     root: join(import.meta.dirname, 'web'),
     logLevel: 'warn',
-    plugins: [serviceWorker, precompress],
+    plugins: [pushWorker, serviceWorker, precompress],
     build: { outDir, emptyOutDir: true, sourcemap: 'hidden', assetsInlineLimit: 0, chunkSizeWarningLimit: 1200 },
   }),
 );

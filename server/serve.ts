@@ -3,13 +3,12 @@ import { fileURLToPath } from 'node:url';
 import type { Logger } from 'pino';
 import { logMonitor } from './adapters/log-monitor';
 import { productionPorts } from './adapters/production-ports';
-import { createServer } from './src/create-server';
+import { createServer, DRAIN_MS } from './src/create-server';
 import { addSecurityHeaders, requireHttps } from './src/kernel/http/security';
 import { addWebApp } from './src/kernel/http/web-app';
 import { isLoopback, type ProductionSettings } from './src/settings';
 
-/** How long requests in progress get to finish. */
-const SHUTDOWN_MS = 20_000;
+const SHUTDOWN_MS = DRAIN_MS + 5000;
 
 /** Runs one server process, and gives the address that it listens at. */
 export async function serve(settings: ProductionSettings, log: Logger): Promise<string> {

@@ -12,6 +12,9 @@ import { handlers, jobs } from './modules';
 import type { Monitor } from './monitor';
 import type { Ports } from './ports';
 
+/** How long requests in progress get to finish when the server closes. */
+export const DRAIN_MS = 15_000;
+
 export interface ServerOptions extends Deployment, Monitor {
   /** A database that has been migrated. */
   databaseUrl: string;
@@ -41,7 +44,13 @@ export async function createServer({ databaseUrl, secretKey, http: httpOptions, 
 
   async function close() {
     live.close();
+    for (const socket of http.websocketServer.clients) socket.terminate();
+    // Fastify closes only the connections that are idle at this moment, and would wait out the others' keep-alive.
+    const sweep = setInterval(() => http.server.closeIdleConnections(), 50);
+    const deadline = setTimeout(() => http.server.closeAllConnections(), DRAIN_MS);
     await Promise.all([http.close(), jobRunner.stop()]);
+    clearInterval(sweep);
+    clearTimeout(deadline);
     await changes.close();
     await pool.end();
   }

@@ -1,6 +1,6 @@
 import { msg } from '@erp/domain/core/text';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { createContext, use, useEffect, type ReactNode, type RefObject } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Banner } from '../ui/banner';
 import { Button, type Action } from '../ui/button';
@@ -11,7 +11,10 @@ import { Screen, type ScreenProps } from './screen';
 import { goAhead } from './use-command';
 import type { Form } from './use-command-form';
 
-const leave = {
+/** A form in a pane notes here whether it holds unsaved input, so that its list asks before replacing it. */
+export const UnsavedContext = createContext<RefObject<(() => boolean) | undefined> | undefined>(undefined);
+
+export const leave = {
   title: msg('Bỏ những gì đã nhập?', 'Discard what you entered?'),
   yes: msg('Bỏ và thoát', 'Discard and leave'),
   isDangerous: true,
@@ -41,7 +44,16 @@ export function FormScreen<Values extends FieldValues>({
   const { confirm } = usePrompts();
   const { dirtyFields, isSubmitting } = form.formState;
 
-  usePreventRemove(Object.keys(dirtyFields).length > 0 && !keepsDraft, ({ data }) => {
+  const isDirty = Object.keys(dirtyFields).length > 0 && !keepsDraft;
+
+  const unsaved = use(UnsavedContext);
+  useEffect(() => {
+    if (!unsaved) return;
+    unsaved.current = () => isDirty && !form.isSaved.current;
+    return () => void (unsaved.current = undefined);
+  }, [unsaved, isDirty, form.isSaved]);
+
+  usePreventRemove(isDirty, ({ data }) => {
     if (form.isSaved.current) navigation.dispatch(data.action);
     else void confirm(leave).then((yes) => yes && navigation.dispatch(data.action));
   });

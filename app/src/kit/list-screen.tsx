@@ -1,7 +1,7 @@
 import type { Input, ListName, QueuedName, RowOf } from '@erp/domain/contract';
 import { msg } from '@erp/domain/core/text';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { use, useState, type ReactNode } from 'react';
+import { use, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useList } from '../data/use-read';
 import { present, type ColumnList, type Sorting } from '../ui/columns';
@@ -9,6 +9,8 @@ import { DataList, type DataListProps } from '../ui/data-list';
 import { SearchBox } from '../ui/inputs/search-box';
 import { Empty, type EmptyProps } from '../ui/states';
 import { size, space, themed, useLayout } from '../ui/theme';
+import { usePrompts } from '../ui/prompts';
+import { leave, UnsavedContext } from './form-screen';
 import { NotLoaded } from './loaded';
 import { PendingWrites, usePendingWrites } from './pending-writes';
 import type { Link } from './routes';
@@ -95,13 +97,21 @@ export function ListScreen<Name extends ListName>({
       : [opened, ...(list.data ?? [])].find((item) => item && keyOf(item) === selectedKey);
   const paneLink = selected && open?.(selected);
 
+  const { confirm } = usePrompts();
+  const hasUnsaved = useRef<() => boolean>(undefined);
+
+  async function showInPane(item?: RowOf<Name>) {
+    if (hasUnsaved.current?.() && !(await confirm(leave))) return;
+    setOpened(item);
+    go.setParams({ open: item && keyOf(item) });
+  }
+
   function pressOf(item: RowOf<Name>) {
     const press = go.to(open?.(item));
     const onPress = () => {
       onOpen?.(item);
       if (!isTable || !press.onPress) return press.onPress?.();
-      setOpened(item);
-      go.setParams({ open: keyOf(item) });
+      void showInPane(item);
     };
     return (press.onPress ?? onOpen) && { ...press, onPress };
   }
@@ -161,7 +171,9 @@ export function ListScreen<Name extends ListName>({
       </ReadContext>
       {paneLink && (
         <View style={styles.pane}>
-          <ScreenAt key={selectedKey} link={paneLink} closePane={() => go.setParams({ open: undefined })} />
+          <UnsavedContext value={hasUnsaved}>
+            <ScreenAt key={selectedKey} link={paneLink} closePane={() => void showInPane()} />
+          </UnsavedContext>
         </View>
       )}
     </View>

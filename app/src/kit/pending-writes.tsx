@@ -14,6 +14,9 @@ export const outboxLabels = {
   refused: msg('Cần xử lý', 'Needs attention'),
 };
 
+const MOST_SHOWN = 4;
+const andMore = msg('Và {count} việc chưa gửi khác', 'And {count} more not yet sent');
+
 export function entryRow({ name, summary, refusal }: OutboxEntry): RowProps {
   const { title } = operationOf(name);
   return {
@@ -34,9 +37,12 @@ export function PendingWrites({ names, about }: { names: readonly QueuedName[]; 
   if (!entries.length) return null;
   return (
     <Group>
-      {entries.map((entry) => (
+      {entries.slice(-MOST_SHOWN).map((entry) => (
         <Row key={entry.clientId} {...entryRow(entry)} {...go.to(outboxRoute())} />
       ))}
+      {entries.length > MOST_SHOWN && (
+        <Row title={andMore({ count: entries.length - MOST_SHOWN })} {...go.to(outboxRoute())} />
+      )}
     </Group>
   );
 }

@@ -15,6 +15,7 @@ const totalSoFar = msg('Tổng {count} dòng đầu', 'Total of the first {count
 const useStyles = themed((colors) => ({
   list: { flex: 1 },
   content: { paddingHorizontal: space(4), paddingBottom: space(6) },
+  pinned: { paddingHorizontal: space(4) },
   item: { backgroundColor: colors.surface, overflow: 'hidden' },
   first: { borderTopLeftRadius: radius.group, borderTopRightRadius: radius.group },
   last: { borderBottomLeftRadius: radius.group, borderBottomRightRadius: radius.group },
@@ -78,8 +79,7 @@ export function DataList<Item>({
       <Row {...phoneRowOf(columns, item)} {...press} />
     );
     return (
-      <View style={[styles.item, index === 0 && styles.first, isLast && styles.last]}>
-        {isTable && index === 0 && <TableHeading columns={columns} sorting={sorting} onSort={onSort} />}
+      <View style={[styles.item, !isTable && index === 0 && styles.first, isLast && styles.last]}>
         <View style={!isTable && index === 0 && styles.hidesDivider}>{wrapRow(row, item)}</View>
         {isTable && isLast && (
           <TableTotals
@@ -94,6 +94,16 @@ export function DataList<Item>({
 
   return (
     <View style={styles.list} {...touches}>
+      {isTable && (
+        <View style={styles.pinned}>
+          {header}
+          {steady.length > 0 && (
+            <View style={[styles.item, styles.first]}>
+              <TableHeading columns={columns} sorting={sorting} onSort={onSort} />
+            </View>
+          )}
+        </View>
+      )}
       <FlatList
         data={steady}
         keyExtractor={keyOf}
@@ -104,7 +114,7 @@ export function DataList<Item>({
         onEndReachedThreshold={1.5}
         keyboardShouldPersistTaps="handled"
         tabIndex={pressOf ? undefined : 0}
-        ListHeaderComponent={header}
+        ListHeaderComponent={isTable ? undefined : header}
         ListEmptyComponent={empty}
         contentContainerStyle={styles.content}
       />

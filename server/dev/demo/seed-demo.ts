@@ -14,6 +14,10 @@ async function hireStaff(server: StandInServer): Promise<Demo['staff']> {
   const administrator = await Person.signIn(server, email);
   administrator.language = 'vi';
   await administrator.found({ name: 'Công ty TNHH Cà phê Ban Mai', warehouseName: 'Kho Buôn Ma Thuột', fullName });
+  await administrator.call('company/save', {
+    taxCode: '6001234562',
+    address: 'Lô B7, Cụm công nghiệp Tân An, Buôn Ma Thuột, Đắk Lắk',
+  });
 
   const staff = { administrator } as Demo['staff'];
   const managers = {

@@ -31,7 +31,7 @@ function fingerprintOf({ name, input, bytes, keys }: SentCommand, userId: string
 /** What people call the record that a command answered with, from fields that no rule can hide. */
 function recordNameOf(name: OperationName, result: Record<string, unknown> = {}): string | null {
   const { output } = operationOf(name);
-  const key = ['number', 'name', 'fullName', 'title', 'code'].find(
+  const key = ['number', 'name', 'fullName', 'code'].find(
     (each) => typeof result[each] === 'string' && !ownTag(schemaAt(output, [each]) ?? output),
   );
   return key ? String(result[key]) : null;

@@ -30,6 +30,9 @@ const m = {
   restricted: msg('Các trường bị hạn chế', 'Restricted fields'),
 };
 
+/** These come first, the last on top. */
+const MOST_ASKED = ['Supplier', 'Customer', 'Item'];
+
 const marks = {
   hidden: { glyph: EyeOff, tone: 'bad' },
   read: { glyph: Eye, tone: 'warning' },
@@ -108,32 +111,34 @@ function Grid({ role }: { role: Role }) {
 
   return (
     <FormScreen form={form} title={standardName(role.name)} subtitle={roleLabels.fieldRules} action={words.save}>
-      {[...groupBy(fieldCatalog(), (field) => field.entity)].map(([entity, fields]) => (
-        <Group key={entity}>
-          <View style={styles.row}>
-            <Stack grow>
-              <Txt kind="strong" isHeading>
-                {fields[0]?.entityLabel ?? ''}
-              </Txt>
-            </Stack>
-            {fieldAccesses.map((access) => (
-              <View key={access} style={styles.cell}>
-                <Txt kind="badge" color="quiet">
-                  {fieldAccessLabels[access]}
+      {[...groupBy(fieldCatalog(), (field) => field.entity)]
+        .sort(([a], [b]) => MOST_ASKED.indexOf(b) - MOST_ASKED.indexOf(a))
+        .map(([entity, fields]) => (
+          <Group key={entity}>
+            <View style={styles.row}>
+              <Stack grow>
+                <Txt kind="strong" isHeading>
+                  {fields[0]?.entityLabel ?? ''}
                 </Txt>
-              </View>
+              </Stack>
+              {fieldAccesses.map((access) => (
+                <View key={access} style={styles.cell}>
+                  <Txt kind="badge" color="quiet">
+                    {fieldAccessLabels[access]}
+                  </Txt>
+                </View>
+              ))}
+            </View>
+            {fields.map((field) => (
+              <GridRow
+                key={field.field}
+                field={field}
+                access={accessTo(rules, field)}
+                onChange={(access) => setRule(entity, field.field, access)}
+              />
             ))}
-          </View>
-          {fields.map((field) => (
-            <GridRow
-              key={field.field}
-              field={field}
-              access={accessTo(rules, field)}
-              onChange={(access) => setRule(entity, field.field, access)}
-            />
-          ))}
-        </Group>
-      ))}
+          </Group>
+        ))}
     </FormScreen>
   );
 }

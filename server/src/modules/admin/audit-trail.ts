@@ -1,6 +1,7 @@
 import { auditLabel } from '@erp/domain/admin/contract';
 import { describeInput } from '@erp/domain/admin/describe-input';
 import { isOperationName, operationOf } from '@erp/domain/contract';
+import { manages, type Access } from '@erp/domain/core/access';
 import type { RecordType } from '@erp/domain/core/records';
 import { found } from '@erp/domain/core/refusal';
 import { id as idSchema } from '@erp/domain/core/schemas';
@@ -64,14 +65,17 @@ async function namesOf(ctx: Ctx, commands: Command[]) {
   return new Map(rows.map(({ id, name }) => [id, standardName(name)]));
 }
 
+/** An administrator without a module sees that something was done there, but not what. Anyone's own requests are private. */
+const maySeeValues = (ctx: Ctx, access: Access) =>
+  typeof access === 'string' ? ctx.may(manages('finance')) && ctx.may(manages('hr')) : ctx.may(access);
+
 async function entriesOf(ctx: Ctx, commands: Command[]) {
   const names = await namesOf(ctx, commands);
   const lookups = { timeZone: ctx.company.timeZone, fields: fieldCatalog(), nameOf: (id: string) => names.get(id) };
   return commands.map(({ input, ...command }) => {
     const operation = isOperationName(command.operation) ? operationOf(command.operation) : undefined;
-    // An administrator of people sees that something was done in finance, but not its figures.
     const sent =
-      operation && ctx.may(operation.access)
+      operation && maySeeValues(ctx, operation.access)
         ? describeInput(
             operation.input,
             withoutHidden(operation.input, input as Record<string, unknown>, ctx.role.fieldRules),
