@@ -1,0 +1,60 @@
+import { expect } from '@playwright/test';
+import { browserDriver, test } from './support/fixtures';
+
+test('a second window sees stock fall without reloading, and follows a sign-out', async ({ app, world, context }) => {
+  const { admin, stock } = await world.company();
+  const item = await stock({ minStock: '10' }, 12);
+  const customer = await admin.call('customers/save', { name: 'Quán Mộc' });
+  const { id } = await admin.call('orders/submit', { customerId: customer.id, lines: [{ itemId: item.id, qty: '3' }] });
+  await world.signIn(app, admin);
+  await app.tap('More');
+
+  const window = await context.newPage();
+  const second = browserDriver(window);
+  await window.goto(`/items/${item.id}`);
+  await second.see('12 kg');
+  await admin.call('orders/confirm', { id });
+  await admin.call('orders/deliver', { id });
+  await second.see('Low stock');
+  await second.see('9 kg');
+
+  for (const label of ['Profile', 'Sign out']) await app.tap(label);
+  await second.see('Sign in to Erp System');
+});
+
+test('two tabs share one queue, and signing out with it unsent asks first', async ({ app, world, context, page }) => {
+  const { admin } = await world.company();
+  await world.signIn(app, admin);
+  for (const label of ['More', 'Profile']) await app.tap(label);
+  await app.see('Ready to work offline');
+  await app.setOffline(true);
+
+  for (const [name, tab] of [
+    ['An', page],
+    ['Bình', await context.newPage()],
+  ]) {
+    const driver = browserDriver(tab);
+    await tab.goto('/customers/new');
+    await driver.type('Name', name);
+    await driver.tap('Save customer');
+    await driver.see('Saved on this device');
+  }
+  await app.see('Waiting to send · 2');
+  for (const label of ['More', 'Profile', 'Sign out']) await app.tap(label);
+  await app.see('2 things have not been sent');
+  await page.keyboard.press('Escape');
+
+  await app.setOffline(false);
+  await app.notSee('Waiting to send');
+  expect((await admin.call('customers/list')).rows.map((customer) => customer.name)).toEqual(['An', 'Bình']);
+});
+
+test('Back asks before it drops what was typed', async ({ app, world, page }) => {
+  await world.signIn(app, (await world.company()).admin);
+  for (const label of ['More', 'Items', 'Add item']) await app.tap(label);
+  await app.type('Item name', 'Coffee');
+  await page.goBack();
+  await app.tap('Discard and leave');
+  await app.see('No items yet');
+  await expect(page).toHaveURL(/\/items$/);
+});
