@@ -103,7 +103,7 @@ const placeOperations = {
     title: msg('Kho và vị trí', 'Warehouses'),
     access: readsWarehouses,
     input: listInput,
-    output: pageOf(warehouse),
+    output: pageOf(warehouse.extend({ locationCount: z.int() })),
     sameForEveryone: true,
   }),
   'warehouses/get': query({

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { groupBy } from '../core/collections';
 import { addDays } from '../core/dates';
 import { sumDecimals } from '../core/numbers';
 import { msg, type Text } from '../core/text';
@@ -37,8 +38,27 @@ export const isExpired = (lot: Pick<Lot, 'expiry'>, today: string): boolean =>
 export const usableLots = <L extends Lot>(lots: readonly L[], today: string): L[] =>
   byFirstExpiry(lots.filter((lot) => !isExpired(lot, today)));
 
-export const expiredLots = <L extends Lot>(lots: readonly L[], today: string): L[] =>
-  byFirstExpiry(lots.filter((lot) => isExpired(lot, today)));
+/** Expired lots come last, so that they are reached only when the others fall short. */
+export const inIssueOrder = <L extends Lot>(lots: readonly L[], today: string): L[] => [
+  ...usableLots(lots, today),
+  ...byFirstExpiry(lots.filter((lot) => isExpired(lot, today))),
+];
+
+/** An issue stays within one warehouse: the company's first if that can fill it, and else the first that can. */
+export function inOneWarehouse<L extends Lot & { warehouseId: string }>(
+  lots: readonly L[],
+  quantity: Big.BigSource,
+  today: string,
+  firstWarehouseId = '',
+): L[] {
+  const byWarehouse = groupBy(byFirstExpiry(lots), (lot) => lot.warehouseId);
+  const warehouses = [byWarehouse.get(firstWarehouseId) ?? [], ...byWarehouse.values()];
+  return (
+    warehouses.find((each) => totalOf(usableLots(each, today)).gte(quantity)) ??
+    warehouses.find((each) => each.length) ??
+    []
+  );
+}
 
 export const totalOf = (lots: readonly Pick<Lot, 'qty'>[]): Big => sumDecimals(lots.map((lot) => lot.qty));
 

@@ -12,12 +12,17 @@ export const stockWords = {
   available: msg('Có thể bán', 'Available'),
   lowStock: msg('Sắp hết', 'Low stock'),
   archived: msg('Ngừng dùng', 'Archived'),
-  receive: msg('Nhập kho', 'Receive'),
-  issue: msg('Xuất kho', 'Issue'),
+  vouchers: msg('Phiếu kho', 'Stock vouchers'),
+  expiring: msg('Hàng cận hạn', 'Expiring lots'),
+  value: msg('Giá trị', 'Value'),
+  seeAll: msg('Xem tất cả', 'See all'),
+  rename: msg('Đổi tên', 'Rename'),
   lotNo: msg('Số lô', 'Lot number'),
   expiry: msg('Hạn dùng', 'Expiry'),
   serialNo: msg('Số sê-ri', 'Serial number'),
 };
+
+export const itemCount = msg('{count} mặt hàng', '{count} items', '1 item');
 
 export const itemSource: Source<'items/list'> = {
   list: 'items/list',
@@ -30,5 +35,5 @@ export const itemSource: Source<'items/list'> = {
 
 export const locationSource: Source<'locations/list'> = {
   list: 'locations/list',
-  columns: [{ as: 'title', label: locationLabel, value: (location) => `${location.warehouseName} · ${location.code}` }],
+  columns: [{ as: 'title', label: locationLabel, value: (location) => `${location.code} · ${location.warehouseName}` }],
 };

@@ -3,7 +3,6 @@ import { steadyReader } from '@erp/domain/inventory/steady-reader';
 import Camera from 'lucide-react-native/icons/camera';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
-import Search from 'lucide-react-native/icons/search';
 import { Suspense, use, useState } from 'react';
 import { View } from 'react-native';
 import { InViewContext } from '../../data/use-read';
@@ -11,9 +10,8 @@ import { useDevice } from '../../device';
 import { PermissionGate } from '../../kit/permission-gate';
 import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/button';
-import { TextBox } from '../../ui/inputs/field';
-import { Stack } from '../../ui/layout';
-import { radius, space, themed, useLayout } from '../../ui/theme';
+import { radius, space, themed } from '../../ui/theme';
+import { CodeBox } from './code-box';
 
 const m = {
   why: msg(
@@ -23,12 +21,15 @@ const m = {
   allow: msg('Bật máy ảnh', 'Turn on the camera'),
   unavailable: msg('Không dùng được máy ảnh. Hãy gõ mã ở bên dưới.', 'The camera cannot be used. Type the code below.'),
   torch: msg('Đèn pin', 'Torch'),
-  typed: msg('Hoặc gõ mã', 'Or type the code'),
-  find: msg('Tìm mã', 'Find code'),
 };
 
 const useStyles = themed((colors) => ({
+  scanner: { gap: space(3) },
+  sideBySide: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  gate: { maxWidth: '100%' },
+  besideCamera: { flexGrow: 1, flexBasis: space(30), minWidth: 0 },
   camera: { height: space(56), borderRadius: radius.group, overflow: 'hidden', backgroundColor: colors.camera },
+  smallCamera: { height: space(24), width: space(40) },
   aim: {
     position: 'absolute',
     top: '22%',
@@ -49,55 +50,58 @@ const useStyles = themed((colors) => ({
   },
 }));
 
-/** The camera, with typing as the way out. `onScan` answers whether the code was of use, which the device signals. */
-export function Scanner({ onScan }: { onScan: (code: string) => Promise<boolean> }) {
+interface Props {
+  /** Answers whether the code was of use, which the device signals. */
+  onScan: (code: string) => Promise<boolean>;
+  /** Leaves room for a form or a list beneath it. */
+  isCompact?: boolean;
+  /** False while another input should have the keyboard. */
+  takesKeys?: boolean;
+}
+
+/** The camera, and a box for typing a code, which is also where USB and Bluetooth scanners type theirs. */
+export function Scanner({ onScan, isCompact = false, takesKeys = !isCompact }: Props) {
   const styles = useStyles();
   const { camera, ScannerView, signal } = useDevice();
   const isInView = use(InViewContext);
   const [isNewScan] = useState(steadyReader);
   const [torch, setTorch] = useState(false);
   const [hasCamera, setHasCamera] = useState(true);
-  const [typed, setTyped] = useState<string | null>(null);
 
   const scan = (code: string) => void onScan(code).then((isGood) => signal(isGood ? 'good' : 'bad'));
 
-  function submit() {
-    if (typed?.trim()) scan(typed.trim());
-    setTyped(null);
-  }
-
   return (
-    <Stack gap={3}>
-      <PermissionGate of={camera} icon={Camera} why={m.why} allow={m.allow}>
-        {hasCamera ? (
-          <View style={styles.camera}>
-            <Suspense>
-              {isInView && (
-                <ScannerView
-                  torch={torch}
-                  onRead={(code) => isNewScan(code, Date.now()) && scan(code)}
-                  onUnavailable={() => setHasCamera(false)}
+    <View style={[styles.scanner, isCompact && styles.sideBySide]}>
+      <View style={styles.gate}>
+        <PermissionGate of={camera} icon={Camera} why={m.why} allow={m.allow}>
+          {hasCamera ? (
+            <View style={[styles.camera, isCompact && styles.smallCamera]}>
+              <Suspense>
+                {isInView && (
+                  <ScannerView
+                    torch={torch}
+                    onRead={(code) => isNewScan(code, Date.now()) && scan(code)}
+                    onUnavailable={() => setHasCamera(false)}
+                  />
+                )}
+              </Suspense>
+              {!isCompact && <View style={styles.aim} />}
+              <View style={styles.torch}>
+                <IconButton
+                  label={m.torch}
+                  icon={torch ? FlashlightOff : Flashlight}
+                  onPress={() => setTorch(!torch)}
                 />
-              )}
-            </Suspense>
-            <View style={styles.aim} />
-            <View style={styles.torch}>
-              <IconButton label={m.torch} icon={torch ? FlashlightOff : Flashlight} onPress={() => setTorch(!torch)} />
+              </View>
             </View>
-          </View>
-        ) : (
-          <Banner tone="warning" label={m.unavailable} />
-        )}
-      </PermissionGate>
-      <TextBox
-        label={m.typed}
-        value={typed}
-        onChange={setTyped}
-        onSubmit={submit}
-        autoCapitalize="none"
-        autoFocus={useLayout().hasTables}
-        end={<IconButton label={m.find} icon={Search} onPress={submit} />}
-      />
-    </Stack>
+          ) : (
+            !isCompact && <Banner tone="warning" label={m.unavailable} />
+          )}
+        </PermissionGate>
+      </View>
+      <View style={isCompact && styles.besideCamera}>
+        <CodeBox onCode={scan} takesKeys={takesKeys && isInView} />
+      </View>
+    </View>
   );
 }

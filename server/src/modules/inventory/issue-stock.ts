@@ -1,10 +1,18 @@
 import { manages } from '@erp/domain/core/access';
-import { groupBy } from '@erp/domain/core/collections';
 import { dateText } from '@erp/domain/core/format';
 import { decimal } from '@erp/domain/core/numbers';
 import { found, notFound, refused } from '@erp/domain/core/refusal';
 import { msg } from '@erp/domain/core/text';
-import { expiredLots, lotLabel, nameOfLot, takeFrom, totalOf, usableLots } from '@erp/domain/inventory/lots';
+import {
+  inIssueOrder,
+  inOneWarehouse,
+  isExpired,
+  lotLabel,
+  nameOfLot,
+  takeFrom,
+  totalOf,
+  usableLots,
+} from '@erp/domain/inventory/lots';
 import type { IssueLine, LotChoice } from '@erp/domain/inventory/stock';
 import type { Ctx } from '../../kernel/context';
 import type { Lot } from './item-lots';
@@ -17,8 +25,13 @@ const lotExpired = msg(
 );
 
 /** Each lot with what the document may take from it. */
-export const sourcesOf = (book: StockBook, lots: readonly Lot[]) =>
-  lots.map((balance) => ({ balance, expiry: balance.expiry, qty: book.held(balance) }));
+const sourcesOf = (book: StockBook, lots: readonly Lot[]) =>
+  lots.map((balance) => ({
+    balance,
+    expiry: balance.expiry,
+    qty: book.held(balance),
+    warehouseId: book.location(balance.locationId).warehouseId,
+  }));
 
 /** What a line may draw on: in its location or, if it names none, in the first warehouse that can fill it. */
 export function sourcesFor(ctx: Ctx, book: StockBook, item: StockedItem, line: LotChoice & { qty: string }) {
@@ -34,14 +47,7 @@ export function sourcesFor(ctx: Ctx, book: StockBook, item: StockedItem, line: L
   const place = book.location(locationId);
   const sources = sourcesOf(book, named);
   if (locationId) return sources.filter(({ balance }) => balance.locationId === locationId);
-
-  const byWarehouse = groupBy(sources, ({ balance }) => book.location(balance.locationId).warehouseId);
-  const warehouses = [byWarehouse.get(place.warehouseId) ?? [], ...byWarehouse.values()];
-  return (
-    warehouses.find((each) => totalOf(usableLots(each, ctx.today)).gte(line.qty)) ??
-    warehouses.find((each) => totalOf(each).gt(0)) ??
-    []
-  );
+  return inOneWarehouse(sources, line.qty, ctx.today, place.warehouseId);
 }
 
 /** Takes a quantity at the moving average, from the lot named or else first expiry first. */
@@ -49,7 +55,7 @@ export function issueStock(ctx: Ctx, book: StockBook, line: IssueLine): DraftMov
   const item = book.item(line.itemId);
   const sources = sourcesFor(ctx, book, item, line);
   const usable = usableLots(sources, ctx.today);
-  const expired = expiredLots(sources, ctx.today);
+  const inOrder = inIssueOrder(sources, ctx.today);
   const overrides = Boolean(line.overrideReason) && ctx.may(manages('inventory'));
 
   if (totalOf(sources).lt(line.qty)) {
@@ -57,15 +63,15 @@ export function issueStock(ctx: Ctx, book: StockBook, line: IssueLine): DraftMov
     throw tooLittle(item, most, line.lotId ? sources[0]?.balance : line);
   }
   if (totalOf(usable).lt(line.qty) && !overrides) {
-    const expiry = dateText(expired[0]?.expiry ?? ctx.today);
+    const expiry = dateText(inOrder[usable.length]?.expiry ?? ctx.today);
     throw refused('lot_expired', lotExpired({ name: item.name, expiry }), { field: 'overrideReason' });
   }
-  return takeFrom([...usable, ...expired], line.qty).map(({ lot, qty }) =>
+  return takeFrom(inOrder, line.qty).map(({ lot, qty }) =>
     book.move(item, lot.balance, {
       type: 'issue',
       qty: qty.neg(),
       value: -book.averageValue(item, qty, lot.balance),
-      overrideReason: expired.includes(lot) ? line.overrideReason : null,
+      overrideReason: isExpired(lot, ctx.today) ? line.overrideReason : null,
     }),
   );
 }
@@ -74,9 +80,8 @@ export function issueStock(ctx: Ctx, book: StockBook, line: IssueLine): DraftMov
 export function suggestLots(ctx: Ctx, book: StockBook, itemId: string, quantity: string): IssueLine[] {
   const item = book.item(itemId);
   const sources = sourcesOf(book, item.lots.all);
-  const usable = usableLots(sources, ctx.today);
-  if (totalOf(sources).lt(quantity)) throw tooLittle(item, totalOf(usable));
-  return takeFrom([...usable, ...expiredLots(sources, ctx.today)], quantity).map(({ lot, qty }) => ({
+  if (totalOf(sources).lt(quantity)) throw tooLittle(item, totalOf(usableLots(sources, ctx.today)));
+  return takeFrom(inIssueOrder(sources, ctx.today), quantity).map(({ lot, qty }) => ({
     itemId,
     lotId: lot.balance.id,
     qty: decimal(qty),

@@ -24,8 +24,8 @@ const m = {
     '{name} is not tracked that way. Leave this empty, or change the item’s tracking.',
   ),
   otherExpiry: msg(
-    'Lô này đã có hạn dùng: {expiry}. Hãy dùng ngày đó hoặc số lô khác.',
-    'This lot already has an expiry: {expiry}. Use that, or another lot number.',
+    '{lot} đã có hạn dùng: {expiry}. Hãy dùng ngày đó hoặc số lô khác.',
+    '{lot} already has an expiry: {expiry}. Use that, or another lot number.',
   ),
   none: msg('không có', 'none'),
   tooLittle: msg(
@@ -73,7 +73,7 @@ export function lotNamedBy(book: StockBook, item: StockedItem, line: LotChoice &
   const known = chosen ?? item.lots.withName({ lotNo, serialNo });
   if (known && line.expiry && line.expiry !== known.expiry) {
     const expiry = known.expiry ? dateText(known.expiry) : m.none;
-    throw refused('other_expiry', m.otherExpiry({ expiry }), { field: 'expiry' });
+    throw refused('other_expiry', m.otherExpiry({ lot: nameOfLot(known) ?? item.name, expiry }), { field: 'expiry' });
   }
   const expiry = line.expiry ?? known?.expiry ?? null;
   return chosen ?? item.lots.at({ locationId: book.location(line.locationId).id, lotNo, serialNo, expiry });

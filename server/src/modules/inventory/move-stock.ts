@@ -27,7 +27,7 @@ async function postLines(ctx: Ctx, input: VoucherInput, forEach: ForEachLine) {
   const header = match<typeof input, VoucherHeader>(input)
     .with({ type: 'receipt' }, ({ lines, purpose = 'purchase', supplierId }) => {
       forEach(lines, (line) => receiveStock(book, line));
-      return { purpose, partyId: supplierId };
+      return { purpose, partyId: purpose === 'purchase' ? supplierId : null };
     })
     .with({ type: 'issue' }, ({ lines, purpose = 'ownUse', useReserved }) => {
       mindingReserved(book, useReserved, () => forEach(lines, (line) => issueStock(ctx, book, line)));

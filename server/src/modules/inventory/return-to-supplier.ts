@@ -7,7 +7,6 @@ import { byFirstExpiry, lotLabel, takeFrom, totalOf } from '@erp/domain/inventor
 import { isStandingPurchase } from '@erp/domain/inventory/vouchers';
 import Big from 'big.js';
 import type { UseCase } from '../../kernel/handlers';
-import { eachLine } from './each-line';
 import type { Lot } from './item-lots';
 import { requireOneSerial, tooLittle } from './lot-rules';
 import { openVoucher } from './open-voucher';
@@ -58,7 +57,7 @@ export const returnToSupplier: UseCase<'vouchers/returnToSupplier'> = async (ctx
     }
   }
 
-  mindingReserved(book, useReserved, () => eachLine(lines, sendBack));
+  mindingReserved(book, useReserved, () => lines.forEach(sendBack));
   return postVoucher(ctx, book, {
     purpose: 'supplierReturn',
     partyId: voucher.partyId,

@@ -1,6 +1,6 @@
 import { refused } from '@erp/domain/core/refusal';
 import { msg } from '@erp/domain/core/text';
-import { expiredLots, takeFrom, totalOf, usableLots } from '@erp/domain/inventory/lots';
+import { inIssueOrder, takeFrom, totalOf } from '@erp/domain/inventory/lots';
 import type { TransferLine } from '@erp/domain/inventory/stock';
 import type { Ctx } from '../../kernel/context';
 import { sourcesFor } from './issue-stock';
@@ -22,8 +22,7 @@ export function transferStock(ctx: Ctx, book: StockBook, line: TransferLine): vo
     throw refused('same_location', samePlace, { field: 'toLocationId' });
   if (totalOf(sources).lt(line.qty)) throw tooLittle(item, totalOf(sources), line.lotId ? named[0]?.balance : line);
 
-  const inOrder = [...usableLots(sources, ctx.today), ...expiredLots(sources, ctx.today)];
-  for (const { lot, qty } of takeFrom(inOrder, line.qty)) {
+  for (const { lot, qty } of takeFrom(inIssueOrder(sources, ctx.today), line.qty)) {
     const value = book.averageValue(item, qty, lot.balance);
     const destination = item.lots.at({ ...lot.balance, locationId });
     book.move(item, lot.balance, { type: 'transfer', qty: qty.neg(), value: -value });

@@ -1,6 +1,7 @@
 import { found, parse, refused } from '@erp/domain/core/refusal';
 import { msg } from '@erp/domain/core/text';
 import { locationDraft, locationLabel, warehouseDraft, warehouseLabel } from '@erp/domain/inventory/stock';
+import { sql } from 'kysely';
 import type { CompanyCtx } from '../../kernel/context';
 import { pageOfRows } from '../../kernel/db/page';
 import { guardedBy, newId, upsertRows } from '../../kernel/db/rows';
@@ -29,6 +30,7 @@ export const listWarehouses: UseCase<'warehouses/list'> = (ctx, input) =>
     ctx.db
       .selectFrom('warehouses')
       .select(['id', 'name'])
+      .select(sql<number>`(select count(*) from locations where warehouse_id = warehouses.id)`.as('locationCount'))
       .where(foldsToWords(['name'], input.search)),
     input,
     { by: ['name', 'id'] },

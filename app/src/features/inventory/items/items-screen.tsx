@@ -3,15 +3,15 @@ import { itemFields as fields } from '@erp/domain/inventory/items';
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { useMember } from '../../data/use-client';
-import { ListScreen } from '../../kit/list-screen';
-import type { PropsOf } from '../../kit/routes';
-import { useFormat } from '../../kit/use-format';
-import { useGo } from '../../kit/use-go';
-import { Chips } from '../../ui/inputs/choices';
-import { words } from '../../ui/language';
-import { stockWords } from './labels';
-import { inventoryRoutes as routes } from './routes';
+import { useMember } from '../../../data/use-client';
+import { ListScreen } from '../../../kit/list-screen';
+import type { PropsOf } from '../../../kit/routes';
+import { useFormat } from '../../../kit/use-format';
+import { useGo } from '../../../kit/use-go';
+import { Chips } from '../../../ui/inputs/choices';
+import { words } from '../../../ui/language';
+import { stockWords } from '../labels';
+import { inventoryRoutes as routes } from '../routes';
 
 const empty = msg('Chưa có mặt hàng — hãy thêm mặt hàng đầu tiên', 'No items yet — add your first item');
 

@@ -1,16 +1,18 @@
 import { msg } from '@erp/domain/core/text';
 import { itemDraft, itemLabel, trackingLabels, type Item } from '@erp/domain/inventory/items';
-import { useMember } from '../../data/use-client';
-import { useRead } from '../../data/use-read';
-import { ChoiceField, DecimalField, MoneyField, TextField, TickField, UnitCostField } from '../../kit/fields';
-import { FormScreen } from '../../kit/form-screen';
-import { Loaded } from '../../kit/loaded';
-import { useCommandForm } from '../../kit/use-command-form';
-import { useGo } from '../../kit/use-go';
-import { Group } from '../../ui/group';
-import { Columns } from '../../ui/layout';
-import { stockWords } from './labels';
-import { inventoryRoutes } from './routes';
+import { useMember } from '../../../data/use-client';
+import { useRead } from '../../../data/use-read';
+import { ChoiceField, DecimalField, MoneyField, TextField, TickField, UnitCostField } from '../../../kit/fields';
+import { FormScreen } from '../../../kit/form-screen';
+import { Loaded } from '../../../kit/loaded';
+import { useCommandForm } from '../../../kit/use-command-form';
+import { useGo } from '../../../kit/use-go';
+import { Group } from '../../../ui/group';
+import { Columns } from '../../../ui/layout';
+import { stockWords } from '../labels';
+import { inventoryRoutes } from '../routes';
+import { BarcodeField } from './barcode-field';
+import { PackFields } from './pack-fields';
 
 const m = {
   save: msg('Lưu mặt hàng', 'Save item'),
@@ -28,7 +30,8 @@ function ItemForm({ item, barcode }: { item?: Item; barcode?: string }) {
   const form = useCommandForm('items/save', {
     schema: itemDraft,
     initial: item ?? { barcode, tracking: 'none', vatRate: company.defaultVatRate },
-    onDone: ({ id }) => (id && !item ? go.replace(inventoryRoutes.item({ id })) : go.back()),
+    // An item made for an unknown code goes back to the scanner that met it.
+    onDone: ({ id }) => (id && !item && !barcode ? go.replace(inventoryRoutes.item({ id })) : go.back()),
   });
   return (
     <FormScreen form={form} title={item?.name ?? stockWords.addItem} action={m.save}>
@@ -38,8 +41,7 @@ function ItemForm({ item, barcode }: { item?: Item; barcode?: string }) {
           <TextField form={form} name="sku" autoCapitalize="characters" />
           <TextField form={form} name="unit" placeholder={m.unitExample} autoCapitalize="none" />
         </Columns>
-        {/* A USB scanner ends with Enter, which must not save a half-filled form. */}
-        <TextField form={form} name="barcode" autoCapitalize="none" onSubmit={undefined} />
+        <BarcodeField form={form} name="barcode" />
       </Group>
       <Group padded>
         <Columns least={170}>
@@ -51,6 +53,7 @@ function ItemForm({ item, barcode }: { item?: Item; barcode?: string }) {
         <ChoiceField form={form} name="tracking" options={trackingLabels} />
         {item && <TickField form={form} name="archived" label={stockWords.archived} />}
       </Group>
+      <PackFields form={form} />
     </FormScreen>
   );
 }

@@ -1,0 +1,41 @@
+import { msg } from '@erp/domain/core/text';
+import { itemFields } from '@erp/domain/inventory/items';
+import { nameOfLot } from '@erp/domain/inventory/lots';
+import { purposeText, voucherLabel, type CardLine } from '@erp/domain/inventory/vouchers';
+import Equal from 'lucide-react-native/icons/equal';
+import { useMember } from '../../../data/use-client';
+import { useFormat } from '../../../kit/use-format';
+import type { ColumnList } from '../../../ui/columns';
+import { joined, words } from '../../../ui/language';
+import { stockWords } from '../labels';
+import { signedQuantity } from '../lot-texts';
+
+const m = {
+  where: msg('Lô, vị trí', 'Lot and location'),
+  balance: msg('Tồn sau đó', 'Balance'),
+  valueAfter: msg('Giá trị tồn', 'Stock value'),
+};
+
+export function useCardColumns(unit: string, { showsValues = true } = {}): ColumnList<CardLine> {
+  const format = useFormat();
+  const hasValues = useMember().sees(itemFields.cost) && showsValues;
+  return [
+    { as: 'title', label: voucherLabel, value: (line) => joined(purposeText(line), line.number) },
+    { as: 'detail', label: words.date, value: (line) => format.date(line.date) },
+    {
+      as: 'detail',
+      label: m.where,
+      width: 1.5,
+      value: (line) => line.lotId && joined(nameOfLot(line), line.locationCode),
+    },
+    { as: 'figure', label: words.quantity, value: (line) => line.lotId && signedQuantity(line.qty, unit) },
+    {
+      as: 'status',
+      label: m.balance,
+      width: 1.2,
+      value: (line) => ({ tone: 'quiet', icon: Equal, label: format.quantity(line.onHandAfter, unit) }),
+    },
+    hasValues && { as: 'number', label: stockWords.value, width: 1.2, value: (line) => format.money(line.value) },
+    hasValues && { as: 'number', label: m.valueAfter, width: 1.2, value: (line) => format.money(line.valueAfter) },
+  ];
+}
