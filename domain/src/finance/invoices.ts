@@ -26,9 +26,9 @@ import { paymentType } from './payments';
 export const invoiceStatusLabels = {
   draft: msg('Nháp', 'Draft'),
   pending: msg('Chờ duyệt', 'Pending'),
-  approved: msg('Chưa thanh toán', 'Unpaid'),
+  approved: msg('Chưa trả', 'Unpaid'),
   partial: msg('Trả một phần', 'Partly paid'),
-  paid: msg('Đã thanh toán', 'Paid'),
+  paid: msg('Đã trả đủ', 'Paid'),
 };
 export type InvoiceStatus = keyof typeof invoiceStatusLabels;
 export const invoiceStatus = z.enum(keysOf(invoiceStatusLabels));

@@ -25,7 +25,7 @@ async function enterBill({ staff, date, daysAgo }: Demo, net: number, bill: Inpu
     vat,
     ...bill,
   });
-  if (approvalId && daysAgo > 6)
+  if (approvalId && (daysAgo > 6 || bill.category))
     await staff.executive.call('approvals/decide', { id: approvalId, decision: 'approved' });
 }
 

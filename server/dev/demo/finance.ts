@@ -60,7 +60,7 @@ export const financeDemo: DemoPart = {
       await setBudgets(demo);
       if (date > monthOf(addDays(date, daysAgo), -6).to) await postMonthEnd(demo);
     }
-    if (isFirstWorkDayFrom(24)) await billRunningCosts(demo);
+    if (isFirstWorkDayFrom(2)) await billRunningCosts(demo);
     if (weekday(date) === 3) await billPurchases(demo);
     if (weekday(date) === 2) await collectAndPay(demo, 'receivable');
     if (weekday(date) === 4) await collectAndPay(demo, 'payable');

@@ -1,6 +1,5 @@
 import { contract } from '@erp/domain/contract';
 import { unique } from '@erp/domain/core/collections';
-import { date } from '@erp/domain/core/schemas';
 import { msg } from '@erp/domain/core/text';
 import { accountLabel } from '@erp/domain/ledger/accounts';
 import type { Entry } from '@erp/domain/ledger/journal';
@@ -9,22 +8,21 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMember } from '../../data/use-client';
 import { ListScreen } from '../../kit/list-screen';
+import { PeriodPicker, usePeriod } from '../../kit/period-picker';
 import { PickBox } from '../../kit/pick-field';
 import type { PropsOf } from '../../kit/routes';
 import { useFormat } from '../../kit/use-format';
 import { useGo } from '../../kit/use-go';
 import { Chips } from '../../ui/inputs/choices';
-import { DateBox } from '../../ui/inputs/date-box';
 import { words } from '../../ui/language';
-import { Columns } from '../../ui/layout';
+import { Inline, Stack } from '../../ui/layout';
+import { size } from '../../ui/theme';
 import { ledgerRoutes as routes, ledgerWords } from './routes';
 import { accountSource } from './sources';
 
 const m = {
-  empty: msg('Sổ chưa có bút toán nào', 'The journal is empty'),
+  empty: msg('Kỳ này chưa có bút toán nào', 'No entries in this period'),
   emptyDetail: msg('Mỗi chứng từ tự ghi bút toán của nó vào đây.', 'Each document posts its own entry here.'),
-  from: msg('Từ ngày', 'From'),
-  to: msg('Đến ngày', 'To'),
 };
 const views = { all: words.all, manual: msg('Ghi tay', 'Manual') };
 
@@ -37,27 +35,30 @@ const codesOn = (sign: number) => (entry: Entry) =>
 export default function JournalScreen({ account, view = 'all', ...dates }: PropsOf<typeof routes.journal>) {
   const go = useGo();
   const format = useFormat();
-  const [from, to] = [dates.from, dates.to].map((typed) => date.safeParse(typed).data);
+  const period = usePeriod(dates, 'sixMonths');
   const manual = view === 'manual' || undefined;
   return (
     <ListScreen
       name="journal/list"
-      input={{ account, manual, from, to }}
+      input={{ account, manual, ...period }}
       title={contract['journal/list'].title}
       action={
         useMember().mayCall('journal/post') && { label: ledgerWords.newEntry, icon: Plus, ...go.to(routes.newEntry()) }
       }
       filters={
-        <Chips
-          label={words.status}
-          options={views}
-          value={manual ? 'manual' : 'all'}
-          onChange={(chosen) => go.setParams({ view: chosen })}
-        />
+        <Inline>
+          <PeriodPicker period={period} />
+          <Chips
+            label={words.status}
+            options={views}
+            value={manual ? 'manual' : 'all'}
+            onChange={(chosen) => go.setParams({ view: chosen })}
+          />
+        </Inline>
       }
-      isFiltered={Boolean(account ?? manual ?? from ?? to)}
+      isFiltered={Boolean(account ?? manual)}
       header={
-        <Columns least={300}>
+        <Stack style={{ maxWidth: size.pane }}>
           <PickBox
             label={accountLabel}
             source={accountSource}
@@ -65,17 +66,7 @@ export default function JournalScreen({ account, view = 'all', ...dates }: Props
             value={account}
             onChange={(key) => go.setParams({ account: key ?? undefined })}
           />
-          <Columns>
-            {(['from', 'to'] as const).map((end) => (
-              <DateBox
-                key={end}
-                label={m[end]}
-                value={dates[end]}
-                onChange={(typed) => go.setParams({ [end]: typed ?? undefined })}
-              />
-            ))}
-          </Columns>
-        </Columns>
+        </Stack>
       }
       empty={{ icon: BookOpen, title: m.empty, detail: m.emptyDetail }}
       open={({ id }) => routes.entry({ id })}

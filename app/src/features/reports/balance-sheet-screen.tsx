@@ -1,5 +1,6 @@
 import { contract } from '@erp/domain/contract';
 import { msg } from '@erp/domain/core/text';
+import { upTo } from '@erp/domain/reports/periods';
 import { useRead } from '../../data/use-read';
 import { ReportScreen } from '../../kit/loaded';
 import { useFormat } from '../../kit/use-format';
@@ -42,11 +43,11 @@ export default function BalanceSheetScreen(params: { asOf?: string }) {
                 key={account.key}
                 label={accountTitle(account)}
                 value={money(account.balance || undefined)}
-                {...go.to(ledgerRoutes.journal({ account: account.key, to: asOf }))}
+                {...go.to(ledgerRoutes.journal({ account: account.key, ...upTo(asOf) }))}
               />
             ))}
             {key === 'equity' && (
-              <Fact label={m.profit} value={money(sheet.profit)} {...go.to(reportRoutes.profitAndLoss())} />
+              <Fact label={m.profit} value={money(sheet.profit)} {...go.to(reportRoutes.profitAndLoss(upTo(asOf)))} />
             )}
             <Fact isStrong label={words.total} value={money(sheet[key].total)} />
           </Group>
