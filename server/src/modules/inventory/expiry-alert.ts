@@ -1,12 +1,13 @@
 import { wallClock } from '@erp/domain/core/dates';
 import { msg } from '@erp/domain/core/text';
 import { NEAR_EXPIRY_DAYS } from '@erp/domain/inventory/lots';
+import type { CompanyCtx } from '../../kernel/context';
 import type { Job } from '../../kernel/jobs';
 import { raiseAlert } from '../notifications/notify';
 import { countExpiring } from './read-lots';
 
-/** By the company's clock, so that nobody is woken at midnight. */
-const EARLIEST_TIME = '07:00';
+/** Alerts that a new day brings wait for the morning, so that nobody is woken at midnight. */
+export const isDaytime = (ctx: CompanyCtx): boolean => wallClock(ctx.now, ctx.company.timeZone).time >= '07:00';
 
 const m = {
   title: msg('Có hàng cận hạn hoặc hết hạn', 'Lots near or past expiry'),
@@ -21,7 +22,7 @@ export const expiryAlert: Job = {
   name: 'expiryAlert',
   everyMinutes: 60,
   async run(ctx) {
-    if (wallClock(ctx.now, ctx.company.timeZone).time < EARLIEST_TIME) return;
+    if (!isDaytime(ctx)) return;
     const counts = await countExpiring(ctx);
     if (!counts.expired && !counts.near) return;
     const isFirstToday = await ctx.db

@@ -27,8 +27,8 @@ export interface VoucherHeader {
   note?: string;
   person?: string;
   partyId?: string | null;
-  sourceType?: RecordType;
-  sourceId?: string;
+  sourceType?: RecordType | null;
+  sourceId?: string | null;
   reversesId?: string;
   /** These two follow from the purpose, except on a reversal or a cost correction. */
   type?: MoveType;

@@ -21,7 +21,7 @@ export const lotsOf = (ctx: CompanyCtx) =>
     .select(['locations.code as locationCode', 'locations.warehouseId', 'warehouses.name as warehouseName'])
     .where(inStock);
 
-const namedLotsOf = (ctx: CompanyCtx) =>
+export const namedLotsOf = (ctx: CompanyCtx) =>
   lotsOf(ctx).innerJoin('items', 'items.id', 'stockLots.itemId').select(itemNameColumns);
 
 export const stockByItem: UseCase<'stock/byItem'> = async (ctx, { itemId }) => {

@@ -1,3 +1,4 @@
+import type { Input } from '@erp/domain/contract';
 import { manages } from '@erp/domain/core/access';
 import { quantityText } from '@erp/domain/core/format';
 import { sumDecimals } from '@erp/domain/core/numbers';
@@ -92,12 +93,21 @@ function undo(book: StockBook, move: OpenedVoucher['moves'][number]) {
   return { item, lot };
 }
 
-export const reverseVoucher: UseCase<'vouchers/reverse'> = async (ctx, { id, note, useReserved }) => {
-  const opened = await openVoucher(ctx, id);
-  await requireReversible(ctx, opened);
-  const { voucher, moves, book } = opened;
+/** A reversal stays with the order that its voucher belongs to. */
+export function postReversal(
+  ctx: Ctx,
+  { voucher, moves, book }: OpenedVoucher,
+  { note, useReserved }: Omit<Input<'vouchers/reverse'>, 'id'>,
+) {
   const undone = mindingReserved(book, useReserved, () => [...moves].reverse().map((move) => undo(book, move)));
   for (const { item, lot } of undone) refuseDuplicateSerial(item, lot);
-  const { purpose, partyId } = voucher;
-  return postVoucher(ctx, book, { purpose, partyId, note, type: opposites[voucher.type], reversesId: id });
+  const { id, purpose, partyId, sourceType, sourceId } = voucher;
+  const source = belongsToDocument(voucher) && { sourceType, sourceId };
+  return postVoucher(ctx, book, { purpose, partyId, note, ...source, type: opposites[voucher.type], reversesId: id });
+}
+
+export const reverseVoucher: UseCase<'vouchers/reverse'> = async (ctx, { id, ...options }) => {
+  const opened = await openVoucher(ctx, id);
+  await requireReversible(ctx, opened);
+  return postReversal(ctx, opened, options);
 };

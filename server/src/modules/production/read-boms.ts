@@ -1,0 +1,53 @@
+import { decimal } from '@erp/domain/core/numbers';
+import { found } from '@erp/domain/core/refusal';
+import { bomLabel } from '@erp/domain/production/boms';
+import { sql } from 'kysely';
+import type { CompanyCtx } from '../../kernel/context';
+import { pageOfRows } from '../../kernel/db/page';
+import { indexedSearch } from '../../kernel/db/search';
+import type { UseCase } from '../../kernel/handlers';
+import { itemNameColumns } from '../inventory/read-items';
+import { unitCostOf } from './components';
+
+export const bomsOf = (ctx: CompanyCtx) =>
+  ctx.db
+    .selectFrom('boms')
+    .innerJoin('items', 'items.id', 'boms.productItemId')
+    .select([
+      'boms.id',
+      'productItemId',
+      'boms.name',
+      'shelfLifeDays',
+      'boms.archived',
+      'items.name as itemName',
+      'sku',
+      'unit',
+    ])
+    .select(sql<number>`(select count(*) from bom_lines where bom_id = boms.id)`.as('componentCount'));
+
+export const listBoms: UseCase<'boms/list'> = async (ctx, { productItemId, archived = false, search, ...page }) => {
+  const { matches } = await indexedSearch(ctx.db, 'items', search);
+  const boms = bomsOf(ctx)
+    .where((eb) => eb.and({ productItemId, 'boms.archived': archived }))
+    .where(matches);
+  return pageOfRows(boms, page, { by: ['items.name', 'boms.id'] });
+};
+
+export const getBom: UseCase<'boms/get'> = async (ctx, { id }) => {
+  const [bom, lines] = await Promise.all([
+    bomsOf(ctx).where('boms.id', '=', id).executeTakeFirst(),
+    ctx.db
+      .selectFrom('bomLines')
+      .innerJoin('items', 'items.id', 'bomLines.itemId')
+      .select([...itemNameColumns, 'qtyPerUnit', 'lossPct'])
+      .select(
+        sql<string | null>`(select min(id::text) from boms where product_item_id = items.id and not boms.archived)`.as(
+          'bomId',
+        ),
+      )
+      .where('bomLines.bomId', '=', id)
+      .orderBy('lineNo')
+      .execute(),
+  ]);
+  return { ...found(bom, bomLabel), lines, unitCost: decimal(await unitCostOf(ctx, lines)) };
+};
