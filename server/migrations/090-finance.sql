@@ -76,6 +76,7 @@ create index invoices_by_date on invoices (company_id, date, id);
 create index invoices_by_kind on invoices (company_id, kind, date, id);
 create index invoices_unposted on invoices (company_id, date, id) where posted_on is null;
 create index invoices_by_party on invoices (company_id, party_id, date, id);
+create index invoices_unpaid_by_party on invoices (company_id, party_id) where open_until = 'infinity';
 create index invoices_by_digits on invoices (company_id, digits);
 create index invoices_by_order on invoices (company_id, order_id) where order_id is not null;
 create index invoices_open on invoices (company_id, kind, open_until, posted_on);

@@ -17,6 +17,7 @@ create table orders (
   id uuid not null,
   seq bigint generated always as identity,
   number text not null,
+  digits text not null generated always as (digits_of(number)) stored,
   customer_id uuid not null,
   owner_id uuid not null,
   policy_id uuid,
@@ -29,6 +30,7 @@ create table orders (
   grand_total bigint not null check (grand_total = total + vat and grand_total <= 1e15),
   quoted_total bigint,
   note text,
+  cancel_reason text,
   client_id text,
   date date not null,
   created_at timestamptz not null,
@@ -39,6 +41,9 @@ create table orders (
 );
 create index orders_newest on orders (company_id, seq);
 create index orders_by_customer on orders (company_id, customer_id, seq);
+create index orders_in_history on orders (company_id, customer_id, date, id);
+create index orders_by_owner on orders (company_id, owner_id, seq);
+create index orders_by_digits on orders (company_id, digits);
 create index orders_open on orders (company_id, status, seq) where not delivered;
 
 create table order_lines (
@@ -65,3 +70,76 @@ create table order_lines (
   foreign key (company_id, order_id) references orders deferrable initially deferred,
   foreign key (company_id, item_id) references items
 );
+
+-- A delivery or a return, under its stock voucher's id. A return's figures are negative, so that reports only add.
+create table shipments (
+  company_id uuid not null default current_company(),
+  id uuid not null,
+  type text not null check (type in ('delivery', 'return')),
+  number text not null,
+  date date not null,
+  order_id uuid not null,
+  customer_id uuid not null,
+  owner_id uuid not null,
+  net bigint not null,
+  cost bigint not null,
+  primary key (company_id, id),
+  foreign key (company_id, id) references stock_vouchers,
+  foreign key (company_id, order_id) references orders
+);
+create index shipments_by_date on shipments (company_id, date, id) include (customer_id, owner_id, net, cost);
+create index shipments_by_order on shipments (company_id, order_id, id);
+create index shipments_by_customer on shipments (company_id, customer_id, date, id);
+create trigger append_only before update or delete on shipments execute function refuse_change();
+
+create table shipment_items (
+  company_id uuid not null default current_company(),
+  shipment_id uuid not null,
+  item_id uuid not null,
+  date date not null,
+  qty numeric(19, 6) not null,
+  net bigint not null,
+  cost bigint not null,
+  primary key (company_id, item_id, date, shipment_id),
+  foreign key (company_id, shipment_id) references shipments deferrable initially deferred
+);
+create index shipment_items_by_date on shipment_items (company_id, date) include (item_id, qty, net, cost);
+create trigger append_only before update or delete on shipment_items execute function refuse_change();
+
+create table opportunities (
+  company_id uuid not null default current_company(),
+  id uuid not null,
+  customer_id uuid not null,
+  owner_id uuid not null,
+  title text not null,
+  value bigint not null check (value between 0 and 1e15),
+  stage text not null check (stage in ('lead', 'qualified', 'proposal', 'negotiation', 'won', 'lost')),
+  note text,
+  moved_at timestamptz not null,
+  search_text text not null,
+  primary key (company_id, id),
+  foreign key (company_id, customer_id) references parties,
+  foreign key (company_id, owner_id) references users
+);
+create index opportunities_by_stage on opportunities (company_id, stage, moved_at, id);
+create index opportunities_by_owner on opportunities (company_id, owner_id, stage, moved_at, id);
+create index opportunities_by_customer on opportunities (company_id, customer_id);
+
+create table appointments (
+  company_id uuid not null default current_company(),
+  id uuid not null,
+  customer_id uuid not null,
+  owner_id uuid not null,
+  title text not null,
+  starts_at timestamptz not null,
+  remind_minutes int not null check (remind_minutes > 0),
+  status text not null check (status in ('planned', 'done', 'cancelled')),
+  outcome text,
+  search_text text not null,
+  primary key (company_id, id),
+  foreign key (company_id, customer_id) references parties,
+  foreign key (company_id, owner_id) references users
+);
+create index appointments_by_time on appointments (company_id, starts_at, id);
+create index appointments_by_owner on appointments (company_id, owner_id, starts_at, id);
+create index appointments_by_customer on appointments (company_id, customer_id, starts_at, id);

@@ -16,7 +16,7 @@ interface Line {
 }
 
 /** Why a policy gives no discount, or undefined when it applies. */
-export function policyObstacle(policy: PolicyTerms, subtotal: number, today: string) {
+export function policyObstacle(policy: Omit<PolicyTerms, 'percent'>, subtotal: number, today: string) {
   if (today < policy.validFrom) return 'notStarted';
   if (today > policy.validTo) return 'ended';
   return subtotal < policy.minOrderAmount ? 'belowMinimum' : undefined;

@@ -14,7 +14,7 @@ export async function debtOf(ctx: CompanyCtx, partyId: string) {
         ),
       ])
       .where('partyId', '=', partyId)
-      .where('postedOn', 'is not', null)
+      .where('openUntil', '=', sql.lit('infinity'))
       .executeTakeFirstOrThrow(),
     unusedCredits(ctx)
       .select(sql<number>`coalesce(sum(unused), 0)::bigint`.as('credits'))

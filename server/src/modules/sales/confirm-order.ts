@@ -5,6 +5,7 @@ import type { UseCase } from '../../kernel/handlers';
 import { StockBook } from '../inventory/stock-book';
 import { lockOrder } from './lock-order';
 import { getOrder } from './read-orders';
+import { tellOwner } from './tell-owner';
 
 const short = msg(
   '{name} còn thiếu {missing}. Bạn có thể xác nhận để giao sau khi có hàng.',
@@ -24,6 +25,7 @@ export const confirmOrder: UseCase<'orders/confirm'> = async (ctx, { id, backord
 
   await Promise.all([
     book.save(),
+    tellOwner(ctx, order, 'confirmed'),
     ctx.db.updateTable('orders').set({ status: 'confirmed' }).where('id', '=', id).execute(),
   ]);
   return getOrder(ctx, { id });

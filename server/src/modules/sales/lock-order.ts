@@ -1,6 +1,7 @@
 import { found, refused } from '@erp/domain/core/refusal';
 import { msg } from '@erp/domain/core/text';
-import { orderLabel, orderStatusLabels, type OrderStatus } from '@erp/domain/sales/orders';
+import { orderLabel } from '@erp/domain/sales/fields';
+import { orderStatusLabels, type OrderStatus } from '@erp/domain/sales/orders';
 import type { Ctx } from '../../kernel/context';
 
 const wrongStatus = msg(
@@ -19,3 +20,5 @@ export async function lockOrder(ctx: Ctx, id: string, ...statuses: OrderStatus[]
   const lines = await ctx.db.selectFrom('orderLines').selectAll().where('orderId', '=', id).orderBy('lineNo').execute();
   return { ...order, lines };
 }
+
+export type LockedOrder = Awaited<ReturnType<typeof lockOrder>>;

@@ -1,16 +1,50 @@
 import type { salesContract } from '@erp/domain/sales/contract';
 import type { ServerModule } from '../../kernel/handlers';
+import { getAppointment, listAppointments, remindOfAppointment, saveAppointment } from './appointments';
+import { cancelOrder } from './cancel-order';
 import { confirmOrder } from './confirm-order';
+import { customerHistory } from './customer-history';
 import { deliverOrder } from './deliver-order';
-import { getOrder, listOrders } from './read-orders';
+import { board, getOpportunity, listOpportunities, saveOpportunity } from './opportunities';
+import { listSalesPeople } from './own-records';
+import { planLots } from './plan-lots';
+import { getPolicy, listPolicies, savePolicy } from './policies';
+import { orderPdf, shipmentPdf } from './print';
+import { countOrders, getOrder, listOrders } from './read-orders';
+import { getShipment, listShipments } from './read-shipments';
+import { returnGoods } from './return-goods';
+import { salesReport, salesTotals } from './sales-report';
 import { submitOrder } from './submit-order';
 
 export const sales: ServerModule<typeof salesContract> = {
   handlers: {
     'orders/list': listOrders,
+    'orders/count': countOrders,
     'orders/get': getOrder,
+    'orders/pdf': orderPdf,
     'orders/submit': submitOrder,
     'orders/confirm': confirmOrder,
+    'orders/cancel': cancelOrder,
+    'orders/planLots': planLots,
     'orders/deliver': deliverOrder,
+    'orders/return': returnGoods,
+    'shipments/list': listShipments,
+    'shipments/get': getShipment,
+    'shipments/pdf': shipmentPdf,
+    'discountPolicies/list': listPolicies,
+    'discountPolicies/get': getPolicy,
+    'discountPolicies/save': savePolicy,
+    'opportunities/board': board,
+    'opportunities/list': listOpportunities,
+    'opportunities/get': getOpportunity,
+    'opportunities/save': saveOpportunity,
+    'appointments/list': listAppointments,
+    'appointments/get': getAppointment,
+    'appointments/save': saveAppointment,
+    'salesPeople/list': listSalesPeople,
+    'customers/history': customerHistory,
+    'sales/report': salesReport,
+    'sales/totals': salesTotals,
   },
+  jobs: [remindOfAppointment],
 };

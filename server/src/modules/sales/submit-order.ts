@@ -4,21 +4,18 @@ import { moneyText } from '@erp/domain/core/format';
 import { MAX_MONEY } from '@erp/domain/core/numbers';
 import { found, notAllowed, overLimit, refused } from '@erp/domain/core/refusal';
 import { msg } from '@erp/domain/core/text';
-import { archivedItem, itemFields, itemLabel } from '@erp/domain/inventory/items';
+import { archivedItem, itemLabel } from '@erp/domain/inventory/items';
+import { fieldsBehind } from '@erp/domain/ledger/figures';
 import { priceOrder } from '@erp/domain/sales/pricing';
 import { nextNumber } from '../../kernel/db/numbers';
 import { anyOf, insertRows, newId } from '../../kernel/db/rows';
 import type { UseCase } from '../../kernel/handlers';
 import { raiseAlert } from '../notifications/notify';
-import { getParty } from '../parties/read-parties';
+import { activeCustomer } from './own-records';
+import { getPolicy } from './policies';
 import { getOrder } from './read-orders';
 
 const m = {
-  policy: msg('Chính sách chiết khấu', 'Discount policy'),
-  archivedCustomer: msg(
-    '{name} đã ngừng giao dịch. Hãy chọn khách hàng khác.',
-    '{name} is archived. Choose another customer.',
-  ),
   ownPrice: msg('Chỉ quản lý bán hàng mới được đặt đơn giá khác.', 'Only a sales manager may set another unit price.'),
   title: msg('Đơn {number} chờ xác nhận', 'Order {number} is waiting'),
   body: msg('{owner} đã gửi đơn cho {customer}.', '{owner} submitted an order for {customer}.'),
@@ -31,18 +28,14 @@ export const submitOrder: UseCase<'orders/submit'> = async (
   { id = newId(), customerId, policyId = null, quotedTotal = null, note = null, ...input },
 ) => {
   const [customer, itemRows, policy] = await Promise.all([
-    getParty(ctx, 'customer', customerId),
+    activeCustomer(ctx, customerId),
     ctx.db
       .selectFrom('items')
       .select(['id', 'name', 'price', 'vatRate', 'archived'])
       .where('id', '=', anyOf(input.lines.map((line) => line.itemId)))
       .execute(),
-    policyId
-      ? ctx.db.selectFrom('discountPolicies').selectAll().where('id', '=', policyId).executeTakeFirst()
-      : undefined,
+    policyId ? getPolicy(ctx, { id: policyId }) : undefined,
   ]);
-  if (customer.archived) throw refused('archived', m.archivedCustomer(customer), { field: 'customerId' });
-  if (policyId) found(policy, m.policy);
 
   const items = indexById(itemRows);
   const wanted = input.lines.map(({ itemId, qty, unitPrice }, index) => {
@@ -59,7 +52,7 @@ export const submitOrder: UseCase<'orders/submit'> = async (
   const people = { owner: ctx.user.fullName, customer: customer.name };
   const detail = {
     text: m.detail({ ...people, total: moneyText(totals.total, ctx.company.currency) }),
-    reveals: [itemFields.price],
+    reveals: fieldsBehind.sales,
   };
   await Promise.all([
     insertRows(ctx.db, 'orders', [

@@ -1,11 +1,19 @@
+import type { Appointment } from '@erp/domain/sales/appointments';
+import type { Opportunity } from '@erp/domain/sales/opportunities';
 import type { OrderRow } from '@erp/domain/sales/orders';
-import type { PolicyTerms } from '@erp/domain/sales/pricing';
-import type { Generated, GeneratedAlways } from 'kysely';
+import type { DiscountPolicy } from '@erp/domain/sales/policies';
+import type { ShipmentType } from '@erp/domain/sales/shares';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
+import type { Tables } from '../../kernel/db/tables';
+
+type Stored<Row> = Required<Omit<Row, 'customerName' | 'ownerName' | 'flagged'>>;
+
+export type OrderLine = Selectable<Tables['orderLines']>;
 
 declare module '../../kernel/db/tables' {
   interface Tables {
-    discountPolicies: PolicyTerms & { id: string; name: string; archived: Generated<boolean> };
-    orders: Required<Omit<OrderRow, 'customerName' | 'ownerName' | 'flagged'>> & { seq: GeneratedAlways<number> };
+    discountPolicies: Required<DiscountPolicy>;
+    orders: Stored<OrderRow> & { seq: GeneratedAlways<number>; cancelReason: string | null };
     orderLines: {
       orderId: string;
       lineNo: number;
@@ -25,5 +33,19 @@ declare module '../../kernel/db/tables' {
       returnedVat: Generated<number>;
       returnedCost: Generated<number>;
     };
+    shipments: {
+      id: string;
+      type: ShipmentType;
+      number: string;
+      date: string;
+      orderId: string;
+      customerId: string;
+      ownerId: string;
+      net: number;
+      cost: number;
+    };
+    shipmentItems: { shipmentId: string; itemId: string; date: string; qty: string; net: number; cost: number };
+    opportunities: Stored<Opportunity> & { searchText: string };
+    appointments: Stored<Appointment> & { searchText: string };
   }
 }
