@@ -24,6 +24,8 @@ import { categorySource, manualAccountSource } from './sources';
 const m = {
   template: msg('Mẫu bút toán', 'Template'),
   line: msg('Dòng {number}', 'Line {number}'),
+  debit: msg('Nợ, dòng {number}', 'Debit {number}'),
+  credit: msg('Có, dòng {number}', 'Credit {number}'),
   addLine: msg('Thêm dòng', 'Add line'),
   post: msg('Ghi sổ', 'Post entry'),
   balanced: msg('Nợ và Có đã cân', 'Debits equal credits'),
@@ -94,8 +96,8 @@ export default function EntryFormScreen() {
             <PickField form={form} name={`lines.${index}.category`} label={categoryLabel} source={categorySource} />
           )}
           <Columns>
-            <MoneyField form={form} name={`lines.${index}.debit`} label={ledgerWords.debit} />
-            <MoneyField form={form} name={`lines.${index}.credit`} label={ledgerWords.credit} />
+            <MoneyField form={form} name={`lines.${index}.debit`} label={m.debit({ number: index + 1 })} />
+            <MoneyField form={form} name={`lines.${index}.credit`} label={m.credit({ number: index + 1 })} />
           </Columns>
         </Group>
       ))}

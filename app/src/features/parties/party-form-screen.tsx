@@ -1,19 +1,11 @@
 import { msg } from '@erp/domain/core/text';
-import {
-  customerDraft,
-  partyFields,
-  partyLabels,
-  supplierDraft,
-  type Customer,
-  type PartyKind,
-} from '@erp/domain/parties/entities';
+import { customerDraft, partyFields, supplierDraft, type Customer, type PartyKind } from '@erp/domain/parties/entities';
 import Plus from 'lucide-react-native/icons/plus';
 import { useFieldArray } from 'react-hook-form';
 import { useMember } from '../../data/use-client';
-import { useRead } from '../../data/use-read';
 import { MoneyField, NumberField, TextField, TickField } from '../../kit/fields';
 import { FormScreen } from '../../kit/form-screen';
-import { Loaded } from '../../kit/loaded';
+import { NewOrExisting } from '../../kit/new-or-existing';
 import { useCommandForm } from '../../kit/use-command-form';
 import { useGo } from '../../kit/use-go';
 import { Button } from '../../ui/button';
@@ -22,6 +14,10 @@ import { words } from '../../ui/language';
 import { Columns } from '../../ui/layout';
 import { archivedParty, partyKinds } from './party-kinds';
 import { partyRoutes } from './routes';
+import { TaxCodeWarning } from './tax-code-warning';
+
+/** Anything shorter is still being typed. */
+const SHORTEST_TAX_CODE = 10;
 
 const m = {
   automatic: msg('Tự đánh số', 'Automatic'),
@@ -44,6 +40,7 @@ function PartyForm({ kind, party }: { kind: PartyKind; party?: Customer }) {
     summary: (input) => input.name ?? '',
     onDone: ({ result }) => (result && !party ? go.replace(partyRoutes[kind].detail({ id: result.id })) : go.back()),
   });
+  const taxCode = form.watch('taxCode') ?? '';
   const contacts = useFieldArray({ control: form.control, name: 'contacts' });
 
   return (
@@ -55,6 +52,7 @@ function PartyForm({ kind, party }: { kind: PartyKind; party?: Customer }) {
           <TextField form={form} name="code" placeholder={m.automatic} autoCapitalize="characters" />
           <TextField form={form} name="taxCode" />
         </Columns>
+        {taxCode.length >= SHORTEST_TAX_CODE && <TaxCodeWarning taxCode={taxCode} />}
         <Columns least={200}>
           <NumberField form={form} name="paymentTermsDays" unit={m.days} />
           {kind === 'customer' && <MoneyField form={form} name="creditLimit" placeholder={m.noLimit} />}
@@ -85,11 +83,9 @@ function PartyForm({ kind, party }: { kind: PartyKind; party?: Customer }) {
 }
 
 export default function PartyFormScreen({ kind, id }: { kind: PartyKind; id?: string }) {
-  const read = useRead(`${kind}s/get`, id ? { id } : undefined);
-  if (!id) return <PartyForm kind={kind} />;
   return (
-    <Loaded read={read} title={partyLabels[kind]} width="form">
+    <NewOrExisting name={`${kind}s/get`} id={id}>
       {(party) => <PartyForm kind={kind} party={party} />}
-    </Loaded>
+    </NewOrExisting>
   );
 }

@@ -1,7 +1,5 @@
 import { customerFields as fields, partyLabels, type Customer, type PartyKind } from '@erp/domain/parties/entities';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Phone from 'lucide-react-native/icons/phone';
-import { Linking } from 'react-native';
 import { useMember } from '../../data/use-client';
 import { useRead } from '../../data/use-read';
 import { Loaded } from '../../kit/loaded';
@@ -12,16 +10,12 @@ import { useFormat } from '../../kit/use-format';
 import { useGo } from '../../kit/use-go';
 import { Banner } from '../../ui/banner';
 import { Group } from '../../ui/group';
-import { joined, words } from '../../ui/language';
+import { words } from '../../ui/language';
 import { Fact, Row } from '../../ui/row';
+import { ContactRows } from './contact-rows';
+import { TaxCodeWarning } from './tax-code-warning';
 import { archivedParty, days } from './party-kinds';
 import { partyRoutes } from './routes';
-
-function dialing(phone?: string) {
-  const href = phone && `tel:${phone.replace(/[^\d+]/g, '')}`;
-  // A tablet may have nothing to dial with.
-  return href ? { href, onPress: () => void Linking.openURL(href).catch(() => {}) } : {};
-}
 
 export default function PartyScreen({ kind, id }: { kind: PartyKind; id: string }) {
   const go = useGo();
@@ -38,6 +32,7 @@ export default function PartyScreen({ kind, id }: { kind: PartyKind; id: string 
           ]}
         >
           {party.archived && <Banner tone="quiet" label={archivedParty} />}
+          <TaxCodeWarning taxCode={party.taxCode} />
           <PendingWrites names={['customers/save', 'orders/submit']} about={id} />
           <Group>
             <Fact label={fields.code.label} value={party.code} />
@@ -48,9 +43,7 @@ export default function PartyScreen({ kind, id }: { kind: PartyKind; id: string 
               value={party.paymentTermsDays === undefined ? undefined : days({ count: party.paymentTermsDays })}
             />
             <Fact label={fields.creditLimit.label} value={format.money(party.creditLimit)} />
-            {party.contacts?.map(({ name, role, phone }, index) => (
-              <Row key={index} icon={Phone} title={name} detail={joined(role, phone)} {...dialing(phone)} />
-            ))}
+            <ContactRows contacts={party.contacts} />
           </Group>
           <Slot name={kind} id={id} />
         </Screen>

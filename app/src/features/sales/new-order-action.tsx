@@ -1,8 +1,7 @@
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { useMember } from '../../data/use-client';
 import { HomeAction } from '../../kit/home-action';
-import { salesWords } from './labels';
-import { salesRoutes } from './routes';
+import { salesRoutes, salesWords } from './routes';
 
 export default function NewOrderAction() {
   return (
