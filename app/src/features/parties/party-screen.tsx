@@ -11,7 +11,7 @@ import { useGo } from '../../kit/use-go';
 import { Banner } from '../../ui/banner';
 import { Group } from '../../ui/group';
 import { words } from '../../ui/language';
-import { Fact, Row } from '../../ui/row';
+import { Fact } from '../../ui/row';
 import { ContactRows } from './contact-rows';
 import { TaxCodeWarning } from './tax-code-warning';
 import { archivedParty, days } from './party-kinds';

@@ -2,7 +2,7 @@ import { manages } from '@erp/domain/core/access';
 import { indexById } from '@erp/domain/core/collections';
 import { moneyText } from '@erp/domain/core/format';
 import { MAX_MONEY } from '@erp/domain/core/numbers';
-import { found, notAllowed, overLimit, refused } from '@erp/domain/core/refusal';
+import { found, notAllowed, overLimit } from '@erp/domain/core/refusal';
 import { msg } from '@erp/domain/core/text';
 import { archivedItem, itemLabel } from '@erp/domain/inventory/items';
 import { fieldsBehind } from '@erp/domain/ledger/figures';
