@@ -10,6 +10,8 @@ export interface Driver {
   notSee(text: string): Promise<void>;
   /** Holds a barcode before the camera, and opens the scanner by tapping `opener`. */
   scan(opener: string, code: string): Promise<void>;
+  /** Puts the device at a position, which it then finds with good accuracy. */
+  standAt(position: { lat: number; lng: number }): Promise<void>;
   setOffline(isOffline: boolean): Promise<void>;
   /** Closes the app and opens it again, on Home. */
   restart(): Promise<void>;

@@ -3,7 +3,7 @@ import manifest from './package.json' with { type: 'json' };
 
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: ['main.ts'],
+  entryPoints: { main: 'main.ts', 'face-worker': 'adapters/faces/face-worker.ts' },
   outdir: 'dist',
   bundle: true,
   splitting: true,

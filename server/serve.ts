@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import type { Logger } from 'pino';
 import { logMonitor } from './adapters/log-monitor';
 import { productionPorts } from './adapters/production-ports';
-import { createServer, DRAIN_MS } from './src/create-server';
+import { createServer, type ServerOptions, DRAIN_MS } from './src/create-server';
 import { addSecurityHeaders, requireHttps } from './src/kernel/http/security';
 import { addWebApp } from './src/kernel/http/web-app';
 import { isLoopback, type ProductionSettings } from './src/settings';
@@ -17,6 +17,7 @@ export async function serve(settings: ProductionSettings, log: Logger): Promise<
     ? (await import('./adapters/sentry-monitor')).sentryMonitor(SENTRY_DSN, settings.SENTRY_TRACE_RATE)
     : undefined;
   const monitors = [logMonitor(log), ...(sentry ? [sentry] : [])];
+  const report: ServerOptions['report'] = (...fault) => monitors.forEach((monitor) => monitor.report(...fault));
 
   const server = await createServer({
     databaseUrl: settings.DATABASE_URL,
@@ -26,8 +27,8 @@ export async function serve(settings: ProductionSettings, log: Logger): Promise<
     appMonitoring: settings.APP_SENTRY_DSN
       ? { dsn: settings.APP_SENTRY_DSN, traceRate: settings.SENTRY_TRACE_RATE }
       : undefined,
-    ports: productionPorts(settings),
-    report: (...fault) => monitors.forEach((monitor) => monitor.report(...fault)),
+    ports: productionPorts(settings, report),
+    report,
     trace: (...timing) => monitors.forEach((monitor) => monitor.trace(...timing)),
     http: {
       trustProxy: settings.TRUSTED_PROXIES,

@@ -1,3 +1,4 @@
+import type { Position } from '@erp/domain/attendance/punches';
 import type { Output } from '@erp/domain/contract';
 import type { DocumentType } from '@erp/domain/files/entities';
 import type { PushAddress } from '@erp/domain/notifications/push';
@@ -33,6 +34,22 @@ export interface DeviceFile {
   bytes: Uint8Array<ArrayBuffer>;
 }
 
+export interface Shutter {
+  /** What the camera sees now, as a shrunk JPEG. */
+  capture: () => Promise<DeviceFile>;
+}
+
+export interface SelfieViewProps {
+  facing: 'front' | 'back';
+  onReady(shutter: Shutter): void;
+  onUnavailable(): void;
+}
+
+export interface Locator extends Permissioned {
+  /** Measured now. It fails when no position is found in time. */
+  position(): Promise<Position>;
+}
+
 export interface PushReceiver extends Permissioned {
   /** Whether a server with these settings can push to this device. */
   canUse(settings: Output<'push/settings'>): boolean;
@@ -44,7 +61,9 @@ export interface PushReceiver extends Permissioned {
 /** What the app needs from the phone or browser. Entry points hand it in: `devices/` for real, stand-ins in tests. */
 export interface Device extends ClientDevice {
   push: PushReceiver;
+  locator: Locator;
   camera: Permissioned;
+  SelfieView: ComponentType<SelfieViewProps>;
   ScannerView: ComponentType<ScannerViewProps>;
   /** Lets someone who is not looking tell a good read from a bad one. */
   signal(outcome: 'good' | 'bad'): void;

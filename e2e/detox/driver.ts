@@ -42,6 +42,7 @@ export function detoxDriver(network: { setOffline(isOffline: boolean): void }): 
       await type('Or type the code', code);
       await tap('Find code');
     },
+    standAt: ({ lat, lng }) => device.setLocation(lat, lng),
     setOffline: async (isOffline) => network.setOffline(isOffline),
     restart: () => launch(),
   };

@@ -1,4 +1,4 @@
-import type { Clock, FileStore, Mail, MailSender, Ports } from '../src/ports';
+import type { Clock, FaceMatcher, FileStore, Mail, MailSender, Ports } from '../src/ports';
 import { SocketPush } from './socket-push';
 
 const MAILS_KEPT = 1000;
@@ -48,11 +48,23 @@ export class MemoryFiles implements FileStore {
   remove = async (name: string) => void this.stored.delete(name);
 }
 
-export const createStandIns = (files: FileStore = new MemoryFiles()) =>
+/** Finds a face in any photo, and gives them all one score. By default that is in the band for review. */
+export class FixedScoreFaces implements FaceMatcher {
+  readonly colleaguesWanted = 0;
+
+  constructor(public fixedScore = 0.7) {}
+
+  describe = async () => Float32Array.of(1);
+
+  score = () => this.fixedScore;
+}
+
+export const createStandIns = (files: FileStore = new MemoryFiles(), faces: FaceMatcher = new FixedScoreFaces()) =>
   ({
     clock: new SettableClock(),
     mail: new Mailbox(),
     files,
+    faces,
     push: new SocketPush(),
   }) satisfies Ports;
 

@@ -6,6 +6,7 @@ import { requestApproval } from './modules/requests/request-approval';
 import { requests } from './modules/requests/module';
 import { files } from './modules/files/module';
 import type { FileSources } from './modules/files/read-file';
+import { eraseLeavers } from './modules/attendance/erase';
 import { attendance } from './modules/attendance/module';
 import { production } from './modules/production/module';
 import { ledger } from './modules/ledger/module';
@@ -35,8 +36,8 @@ const approvalKinds: ApprovalKinds = {
 const fileSources: FileSources = {
   request: ['approvals/forRecord'],
   invoice: ['invoices/get', 'approvals/forRecord'],
-  attendance: [],
-  user: [],
+  attendance: ['attendance/get'],
+  user: ['face/get'],
 };
 
 const modules = [
@@ -49,7 +50,7 @@ const modules = [
   ledger,
   reports,
   finance,
-  identity(async () => {}),
+  identity(eraseLeavers),
   inventory,
   notifications,
   offline,

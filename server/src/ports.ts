@@ -28,6 +28,17 @@ export interface PushSender {
   send(push: Push): Promise<'sent' | 'invalidToken'>;
 }
 
+/** A face in numbers, which only the matcher that made it can read. */
+export type FaceTemplate = Float32Array;
+
+export interface FaceMatcher {
+  /** Of the largest and most central face. Undefined when the photo shows none. */
+  describe(photo: Uint8Array): Promise<FaceTemplate | undefined>;
+  /** From 0 to 1. `colleagues` are other people's enrolments, which show what faces there have in common. */
+  score(face: FaceTemplate, enrolled: FaceTemplate[], colleagues: FaceTemplate[][]): number;
+  colleaguesWanted: number;
+}
+
 export interface Clock {
   now(): Date;
 }
@@ -45,4 +56,5 @@ export interface Ports {
   mail: MailSender;
   files: FileStore;
   push: PushSender;
+  faces: FaceMatcher;
 }

@@ -8,8 +8,10 @@ import { inTurns } from '../../src/data/client-device';
 import type { Device, DeviceFile } from '../../src/device';
 import { camera, ScannerView } from './camera';
 import { DatePicker } from './date-picker';
+import { locator } from './location';
 import { pickDocument, pickPhoto } from './pick-files';
 import { push } from './push';
+import { SelfieView } from './selfie-view';
 import { encryptedStore, secrets } from './storage';
 
 async function share({ name, contentType, bytes }: DeviceFile) {
@@ -46,7 +48,9 @@ export const nativeDevice: Device = {
   exclusively: inTurns(),
   onWake,
   push,
+  locator,
   camera,
+  SelfieView,
   ScannerView,
   signal: (outcome) => Vibration.vibrate(outcome === 'good' ? 40 : [0, 120, 80, 120]),
   DatePicker,

@@ -2,8 +2,10 @@ import { lazy } from 'react';
 import type { Device, DeviceFile } from '../../src/device';
 import { camera } from './camera';
 import { DatePicker } from './date-picker';
+import { locator } from './location';
 import { pickDocument, pickPhoto } from './pick-files';
 import { push } from './push';
+import { SelfieView } from './selfie-view';
 import { signal } from './signal';
 import { browserStore } from './storage';
 
@@ -51,7 +53,9 @@ export const webDevice: Device = {
     return () => stops.forEach((stop) => stop());
   },
   push,
+  locator,
   camera,
+  SelfieView,
   ScannerView: lazy(() => import('./scanner-view')),
   signal,
   DatePicker,

@@ -56,6 +56,7 @@ export function nativeDriver(phone): Driver {
       phone.surroundings.barcode = code;
       await tap(opener);
     },
+    standAt: async (position) => void (phone.surroundings.position = { ...position, accuracyM: 10 }),
     setOffline: async (isOffline) => phone.setOffline(isOffline),
     async restart() {
       screen.unmount();

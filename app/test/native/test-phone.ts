@@ -4,9 +4,22 @@ import { memoryDevice } from '../support/memory-device';
 
 const granted = { permission: async () => 'granted', requestPermission: async () => 'granted' };
 
+const shutter = { capture: async () => photo };
+
+function SelfieView({ onReady }) {
+  useEffect(() => onReady(shutter), [onReady]);
+  return null;
+}
+
 /** Stands in for a phone's hardware. `surroundings` is what that hardware would find. */
 export function testPhone(address) {
-  const surroundings = { barcode: undefined, document: undefined, tappedPush: undefined, shared: [] };
+  const surroundings = {
+    barcode: undefined,
+    document: undefined,
+    tappedPush: undefined,
+    position: undefined,
+    shared: [],
+  };
 
   function ScannerView({ onRead }) {
     useEffect(() => {
@@ -27,7 +40,9 @@ export function testPhone(address) {
         return () => {};
       },
     },
+    locator: { ...granted, position: async () => surroundings.position },
     camera: granted,
+    SelfieView,
     hasCameraApp: true,
     pickPhoto: async () => photo,
     pickDocument: async () => surroundings.document,

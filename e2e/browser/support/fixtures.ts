@@ -30,6 +30,10 @@ export function browserDriver(page: Page, film = ''): Driver {
       await filmPicture(film, await barcodePicture(code));
       await tap(opener);
     },
+    async standAt({ lat, lng }) {
+      await page.context().grantPermissions(['geolocation']);
+      await page.context().setGeolocation({ latitude: lat, longitude: lng, accuracy: 10 });
+    },
     async setOffline(isOffline) {
       await page.context().setOffline(isOffline);
     },

@@ -10,6 +10,7 @@ import { useCommandForm } from '../../kit/use-command-form';
 import { useGo } from '../../kit/use-go';
 import { Group } from '../../ui/group';
 import { words } from '../../ui/language';
+import { siteSource } from '../attendance/site-source';
 import { adminWords, roleSource, userSource } from './labels';
 import { adminRoutes } from './routes';
 
@@ -45,6 +46,13 @@ function UserForm({ user }: { user?: User }) {
           label={adminWords.manager}
           hint={m.managerHint}
           source={userSource}
+          placeholder={adminWords.none}
+        />
+        <PickField
+          form={form}
+          name="siteId"
+          label={adminWords.site}
+          source={siteSource}
           placeholder={adminWords.none}
         />
       </Group>

@@ -5,11 +5,12 @@ import { match } from 'ts-pattern';
 import { useMember } from '../../data/use-client';
 import { Banner } from '../../ui/banner';
 import { joined } from '../../ui/language';
-import { approvalWords, namesOf, statusOf } from './labels';
+import { namesOf, statusOf } from './labels';
 
 const MOST_NAMED = 4;
 
 const m = {
+  heldBy: msg('Chờ {names} duyệt', 'With {names}'),
   escalated: msg('Vượt hạn mức duyệt, đã chuyển lên {names}', 'Over the approval limit. Escalated to {names}'),
   noApprover: msg(
     'Chưa có ai đủ quyền duyệt yêu cầu này. Quản trị viên cần cấp quyền duyệt hoặc nâng hạn mức cho một vai trò.',
@@ -28,7 +29,7 @@ export function ApprovalStanding({ approval }: { approval: Approval }) {
       routedTo.some((person) => person.id === user.id) ? null : escalated ? (
         <Banner tone="accent" icon={ArrowUp} label={m.escalated({ names })} />
       ) : (
-        <Banner tone="accent" label={approvalWords.heldBy({ names })} />
+        <Banner tone="accent" label={m.heldBy({ names })} />
       ),
     )
     .with({ status: 'approved' }, { status: 'rejected' }, ({ status }) => {

@@ -10,7 +10,6 @@ export const approvalWords = {
   urgent: msg('Khẩn', 'Urgent'),
   requester: msg('Người gửi', 'Requester'),
   decided: msg('Đã xử lý', 'Decided'),
-  heldBy: msg('Chờ {names} duyệt', 'With {names}'),
 };
 
 const ages = [

@@ -19,6 +19,7 @@ const m = {
   type: msg('Loại', 'Type'),
   about: msg('Nội dung', 'For'),
   when: msg('Thời gian', 'When'),
+  heldBy: msg('Chờ {names}', 'With {names}'),
   noApprover: msg('Chưa có người duyệt', 'No approver'),
 };
 
@@ -30,7 +31,9 @@ function standingOf({ status, routedTo, urgent, canDecide }: Approval, userId: s
   if (!routedTo.length) return { tone: 'warning', label: m.noApprover };
   if (urgent && canDecide) return { tone: 'bad', icon: Zap, label: approvalWords.urgent };
   if (routedTo.some((person) => person.id === userId)) return false;
-  return { tone: 'quiet', icon: canDecide ? UserRound : ArrowUp, label: namesOf(routedTo, 1) };
+  // Vietnamese people go by the last word of their name, and a row has room for no more.
+  const holders = routedTo.map(({ fullName }) => ({ fullName: fullName.replace(/.* /, '') }));
+  return { tone: 'quiet', icon: canDecide ? UserRound : ArrowUp, label: m.heldBy({ names: namesOf(holders, 1) }) };
 }
 
 /** What the pending and the decided list have in common. */
@@ -44,6 +47,7 @@ export function useApprovalList(type: ApprovalType | undefined) {
     {
       as: 'detail',
       label: m.when,
+      width: 1.3,
       value: (row) => format.instant(row.decidedAt) ?? ageText(row.createdAt, format.now),
     },
     { as: 'detail', label: m.about, width: 2, value: (row) => row.title },

@@ -10,8 +10,9 @@ const users = (ctx: Ctx) =>
     .selectFrom('users')
     .innerJoin('roles', 'roles.id', 'users.roleId')
     .leftJoin('users as manager', 'manager.id', 'users.managerId')
+    .leftJoin('workSites', 'workSites.id', 'users.siteId')
     .selectAll('users')
-    .select('manager.fullName as managerName')
+    .select('manager.fullName as managerName', 'workSites.name as siteName')
     .select('roles.name as roleName');
 
 export const listUsers: UseCase<'users/list'> = (ctx, { active, ...input }) => {
