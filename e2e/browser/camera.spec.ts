@@ -1,3 +1,4 @@
+import { inflateSync } from 'node:zlib';
 import { expect } from '@playwright/test';
 import { barcodePicture, filmPicture } from './support/camera-film';
 import { test } from './support/fixtures';
@@ -56,4 +57,33 @@ test('a keyboard scanner sends serial after serial, with its separator', async (
   await app.see('PN-00001');
   const { lots } = await admin.call('stock/byItem', { itemId: id });
   expect(lots.map((lot) => `${lot.serialNo} ${lot.expiry}`).sort()).toEqual(['S1 2068-03-15', 'S2 2068-03-15']);
+});
+
+/** The black squares on a label's page, which are its QR code, redrawn as a picture. */
+function pictureOfLabel(pdf) {
+  const [, stream] = /stream\n(.*?)\nendstream/s.exec(pdf.toString('latin1'));
+  const boxes = [
+    ...inflateSync(Buffer.from(stream, 'latin1'))
+      .toString()
+      .matchAll(/(\S+) (\S+) (\S+) (\S+) re\n/g),
+  ];
+  const squares = boxes
+    .filter(([, , , width]) => width < 10)
+    .map(([, x, y, side]) => `<rect x="${x}" y="${y}" width="${side}" height="${side}"/>`);
+  return Buffer.from(
+    `<svg xmlns="http://www.w3.org/2000/svg" width="480" height="480" viewBox="0 0 120 120">${squares.join('')}</svg>`,
+  );
+}
+
+test('the camera reads back a printed lot label', async ({ app, world, film, request }) => {
+  const { admin, hire } = await world.company();
+  const { id } = await admin.call('items/save', { sku: 'CF-1', name: 'Coffee', unit: 'kg', tracking: 'lot' });
+  await admin.call('stock/move', { type: 'receipt', itemId: id, qty: '5', lotNo: 'Mẻ 7', expiry: '2068-03-15' });
+  const headers = { authorization: `Bearer ${admin.accessToken}` };
+  const reply = await request.post('/labels/pdf', { headers, data: { of: 'lots', id, paper: 'roll' } });
+
+  await world.signIn(app, await hire('Storekeeper'));
+  await filmPicture(film, pictureOfLabel(await reply.body()));
+  await app.tap('Scan');
+  await app.see('Lot Mẻ 7 · Expires 15 Mar 2068');
 });

@@ -181,7 +181,6 @@ const stockOperations = {
     access: readsVouchers,
     input: listInput.extend({ itemId: id, ...anyPeriod }).check(runsForward),
     output: pageOf(cardLine),
-    sameForEveryone: true,
   }),
   'stock/report': query({
     title: stockReportLabel,
@@ -217,7 +216,6 @@ const voucherOperations = {
     access: auditsStock,
     input: listInput.extend({ type: moveType.optional(), partyId: id.optional(), ...anyPeriod }).check(runsForward),
     output: pageOf(voucherRow),
-    sameForEveryone: true,
   }),
   'vouchers/get': query({
     title: voucherLabel,

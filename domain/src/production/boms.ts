@@ -36,6 +36,7 @@ export const bom = bomRow.extend({
   lines: z.array(
     component.extend({
       ...itemNames.shape,
+      available: figure,
       /** Of a semi-finished good. */
       bomId: id.nullable(),
     }),

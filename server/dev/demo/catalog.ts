@@ -38,7 +38,27 @@ const rows: Row[] = [
   ['BB-TUI-500', 'Túi van một chiều 500 g', 'cái', 3_400, 0, 2000, 'none', 'NCC-BAOBI'],
   ['BB-TUI-1K', 'Túi van một chiều 1 kg', 'cái', 4_800, 0, 1000, 'none', 'NCC-BAOBI'],
   ['BB-NHAN', 'Nhãn dán Ban Mai', 'cái', 450, 0, 5000, 'none', 'NCC-BAOBI'],
+  ['NL-BO', 'Bơ lạt tẩm rang', 'kg', 160_000, 0, 20, 'lot'],
 ];
+
+const packs: Record<string, [name: string, qty: number]> = {
+  'CF-PHIN-500': ['thùng', 20],
+  'CF-PHIN-250': ['thùng', 40],
+  'HH-TRA-SEN': ['thùng', 24],
+  'NL-ROBUSTA': ['bao', 60],
+  'NL-ARABICA': ['bao', 60],
+};
+
+/** What goes into one unit, by SKU. Beans lose a sixth of their weight in the roaster. */
+export const recipes = {
+  'BTP-ROBUSTA': { 'NL-ROBUSTA': 1.2 },
+  'BTP-ARABICA': { 'NL-ARABICA': 1.2 },
+  'CF-PHIN-500': { 'BTP-ROBUSTA': 0.5, 'BB-TUI-500': 1, 'BB-NHAN': 1 },
+  'CF-PHIN-250': { 'BTP-ROBUSTA': 0.25, 'BB-TUI-250': 1, 'BB-NHAN': 1 },
+  'CF-ARA-250': { 'BTP-ARABICA': 0.25, 'BB-TUI-250': 1, 'BB-NHAN': 1 },
+  'CF-ESP-1K': { 'BTP-ROBUSTA': 0.6, 'BTP-ARABICA': 0.4, 'BB-TUI-1K': 1, 'BB-NHAN': 1 },
+  'CF-ROB-1K': { 'BTP-ROBUSTA': 1, 'BB-TUI-1K': 1, 'BB-NHAN': 1 },
+};
 
 export const catalog = rows.map(([sku, name, unit, cost, price, minStock, tracking, supplier], index) => ({
   supplier,
@@ -51,6 +71,7 @@ export const catalog = rows.map(([sku, name, unit, cost, price, minStock, tracki
     minStock: String(minStock),
     tracking,
     barcode: ean13(index + 1),
+    packs: packs[sku] ? [{ name: packs[sku][0], qty: String(packs[sku][1]), barcode: ean13(index + 101) }] : [],
   } satisfies Input<'items/save'>,
 }));
 

@@ -16,6 +16,7 @@ export const stockWords = {
   expiring: msg('Hàng cận hạn', 'Expiring lots'),
   value: msg('Giá trị', 'Value'),
   seeAll: msg('Xem tất cả', 'See all'),
+  showMore: msg('Xem thêm', 'Show more'),
   rename: msg('Đổi tên', 'Rename'),
   lotNo: msg('Số lô', 'Lot number'),
   expiry: msg('Hạn dùng', 'Expiry'),

@@ -1,3 +1,4 @@
+import { itemFields } from '@erp/domain/inventory/items';
 import { sql } from 'kysely';
 import type { CompanyCtx } from '../../kernel/context';
 import { pageOfRows } from '../../kernel/db/page';
@@ -31,6 +32,7 @@ export const stockCard: UseCase<'stock/card'> = (ctx, { itemId, from, to, search
     .select(sql<string>`move.on_hand_after - move.qty * ${isInTransit}`.as('onHandAfter'))
     .select(sql<number>`move.value_after - move.value * ${isInTransit}`.as('valueAfter'))
     .where('move.itemId', '=', itemId);
+  if (!ctx.sees(itemFields.cost)) moves = moves.where('move.lotId', 'is not', null);
   if (from) moves = moves.where('move.date', '>=', from);
   if (to) moves = moves.where('move.date', '<=', to);
   if (search) moves = moves.where((eb) => eb.or({ 'lot.lotNo': search, 'lot.serialNo': search }));

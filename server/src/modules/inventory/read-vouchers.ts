@@ -1,5 +1,6 @@
 import { indexById } from '@erp/domain/core/collections';
 import { found } from '@erp/domain/core/refusal';
+import { itemFields } from '@erp/domain/inventory/items';
 import { isStandingPurchase, voucherLabel, type VoucherLine } from '@erp/domain/inventory/vouchers';
 import { sql } from 'kysely';
 import type { CompanyCtx } from '../../kernel/context';
@@ -32,6 +33,8 @@ export const vouchersOf = (ctx: CompanyCtx) =>
 /** The search is for a number, with or without its letters and zeros, or else for a supplier or customer. */
 export const listVouchers: UseCase<'vouchers/list'> = async (ctx, { type, partyId, from, to, search, ...page }) => {
   let vouchers = vouchersOf(ctx).where((eb) => eb.and({ type, partyId }));
+  // A cost correction holds nothing but cost.
+  if (!ctx.sees(itemFields.cost)) vouchers = vouchers.where('purpose', '<>', 'revaluation');
   if (from) vouchers = vouchers.where('date', '>=', from);
   if (to) vouchers = vouchers.where('date', '<=', to);
 

@@ -6,7 +6,7 @@ import type { CompanyCtx } from '../../kernel/context';
 import { pageOfRows } from '../../kernel/db/page';
 import { indexedSearch } from '../../kernel/db/search';
 import type { UseCase } from '../../kernel/handlers';
-import { itemNameColumns } from '../inventory/read-items';
+import { availableSql, itemNameColumns } from '../inventory/read-items';
 import { unitCostOf } from './components';
 
 export const bomsOf = (ctx: CompanyCtx) =>
@@ -39,7 +39,8 @@ export const getBom: UseCase<'boms/get'> = async (ctx, { id }) => {
     ctx.db
       .selectFrom('bomLines')
       .innerJoin('items', 'items.id', 'bomLines.itemId')
-      .select([...itemNameColumns, 'qtyPerUnit', 'lossPct'])
+      .innerJoin('itemStock', 'itemStock.itemId', 'items.id')
+      .select([...itemNameColumns, 'qtyPerUnit', 'lossPct', availableSql(ctx).as('available')])
       .select(
         sql<string | null>`(select min(id::text) from boms where product_item_id = items.id and not boms.archived)`.as(
           'bomId',

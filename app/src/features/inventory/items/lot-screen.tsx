@@ -15,6 +15,7 @@ import { Group } from '../../../ui/group';
 import { words } from '../../../ui/language';
 import { Fact } from '../../../ui/row';
 import { Empty } from '../../../ui/states';
+import { TraceButton } from '../../production/trace/trace-button';
 import { stockWords } from '../labels';
 import { expiryStatus, placeText } from '../lot-texts';
 import { MoveTypeBar } from '../moves/move-type-bar';
@@ -54,6 +55,7 @@ export default function LotScreen({ itemId, id }: PropsOf<typeof routes.lot>) {
               <Fact label={stockWords.expiry} value={format.date(lot.expiry)} />
               <Fact label={locationLabel} value={placeText(lot)} {...go.to(routes.location({ id: lot.locationId }))} />
             </Group>
+            <TraceButton lot={lot} />
             <RecentMoves item={item} search={lot.serialNo ?? lot.lotNo ?? undefined} />
             {labels.sheet}
           </Screen>

@@ -1,4 +1,5 @@
 import { msg } from '@erp/domain/core/text';
+import { lineFrom } from '@erp/domain/inventory/draft-lines';
 import { nameOfLot } from '@erp/domain/inventory/lots';
 import { Problem } from '../../../kit/form-screen';
 import { PendingWrites } from '../../../kit/pending-writes';
@@ -7,6 +8,7 @@ import { useFormat } from '../../../kit/use-format';
 import { useGo } from '../../../kit/use-go';
 import { Group } from '../../../ui/group';
 import { words } from '../../../ui/language';
+import { TraceButton } from '../../production/trace/trace-button';
 import { stockWords } from '../labels';
 import { expiryStatus, lotText } from '../lot-texts';
 import { inventoryRoutes as routes } from '../routes';
@@ -63,6 +65,7 @@ export default function ScanScreen({ retry }: { retry?: string }) {
         </>
       )}
       {item && !type && <PendingWrites names={['stock/move', 'vouchers/post']} about={item.id} />}
+      {match && <TraceButton lot={lineFrom('issue', match)} />}
       {!item && move.mayMove && <NewVoucherRows title={many} />}
     </Screen>
   );

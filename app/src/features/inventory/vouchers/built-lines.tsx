@@ -29,10 +29,7 @@ const m = {
   update: msg('Cập nhật dòng', 'Update line'),
   remove: msg('Xóa dòng này', 'Remove this line'),
   lines: msg('{count} dòng', '{count} lines', '1 line'),
-  tapToEdit: msg(
-    'Chạm vào một dòng để sửa số lượng, lô hoặc vị trí.',
-    'Tap a line to change its quantity, lot or location.',
-  ),
+  tapToEdit: msg('Chạm vào dòng để sửa số lượng, lô, vị trí.', 'Tap a line to change its quantity, lot or location.'),
 };
 
 function LineRow({ builder, line }: { builder: LineBuilder; line: BuiltLine }) {

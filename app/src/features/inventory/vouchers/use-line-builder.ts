@@ -33,10 +33,12 @@ interface Options {
   /** Read afresh for each change, since scans can come faster than the screen is drawn. */
   getLines: () => BuiltLine[];
   setLines: (lines: BuiltLine[]) => void;
+  /** For a document with a target. A code that states no quantity then offers this one, instead of adding 1. */
+  stillNeeded?: (itemId: string) => string | undefined;
 }
 
 /** Turns scans and picks into a document's lines. One that needs more than the scan said opens in an editor. */
-export function useLineBuilder({ type, getLines, setLines }: Options) {
+export function useLineBuilder({ type, getLines, setLines, stillNeeded }: Options) {
   const client = useClient();
   const lines = getLines();
   const { items, remember } = useKnownItems(lines.map((line) => line.itemId));
@@ -69,6 +71,7 @@ export function useLineBuilder({ type, getLines, setLines }: Options) {
     remember(match.item);
     const toLocationId = getLines()[0]?.toLocationId;
     const line = { ...lineFrom(type, match), locationId: location?.id, toLocationId };
+    if (stillNeeded && !line.qty) return open({ ...line, qty: stillNeeded(line.itemId) }, match);
     if (asks || !needsNoQuestion(type, match.item, line)) return open(line, match);
     const place = likelyPlace(type, line, (await lotsOf(line.itemId)) ?? [], locations[0]?.id);
     await add({ ...line, ...place, [quantityKey(type)]: line[quantityKey(type)] ?? '1' });

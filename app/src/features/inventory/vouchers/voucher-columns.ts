@@ -1,19 +1,17 @@
 import { msg } from '@erp/domain/core/text';
 import { itemFields } from '@erp/domain/inventory/items';
-import { purposeText, type VoucherRow } from '@erp/domain/inventory/vouchers';
+import { purposeText, voucherLabel, type VoucherRow } from '@erp/domain/inventory/vouchers';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMember } from '../../../data/use-client';
 import { useFormat } from '../../../kit/use-format';
 import type { Status } from '../../../ui/badge';
 import type { ColumnList } from '../../../ui/columns';
-import { words } from '../../../ui/language';
+import { joined, words } from '../../../ui/language';
 import { stockWords } from '../labels';
 import { moveIcons } from '../moves/move-types';
 
 const m = {
-  number: msg('Số phiếu', 'Number'),
   party: msg('Đối tác', 'Party'),
-  purpose: msg('Nghiệp vụ', 'Purpose'),
   reversed: msg('Đã đảo', 'Reversed'),
   andMore: msg('{name} và {count} mặt hàng khác', '{name} and {count} more'),
 };
@@ -36,16 +34,26 @@ const goodsOf = ({ firstItemName: name, itemCount }: VoucherRow) =>
 export function useVoucherColumns({ showsParty = true } = {}): ColumnList<VoucherRow> {
   const format = useFormat();
   return [
-    { as: 'title', label: stockWords.items, width: 2.4, value: goodsOf },
-    { as: 'detail', label: m.number, width: 0.9, value: (voucher) => voucher.number },
-    { as: 'detail', label: words.date, value: (voucher) => format.date(voucher.date) },
+    {
+      as: 'title',
+      label: voucherLabel,
+      width: 2.2,
+      value: (voucher) => joined(voucher.number, purposeText(voucher), voucher.reversedById && m.reversed),
+    },
+    { as: 'detail', label: words.date, width: 1.1, value: (voucher) => format.date(voucher.date) },
+    { as: 'detail', label: stockWords.items, width: 2.2, value: goodsOf },
     showsParty && { as: 'text', label: m.party, width: 1.8, value: (voucher) => voucher.partyName },
     useMember().sees(itemFields.cost) && {
       as: 'figure',
       label: stockWords.value,
-      width: 1.3,
+      width: 1.4,
       value: (voucher) => format.money(shownValue(voucher)),
     },
-    { as: 'status', label: m.purpose, width: 1.7, value: voucherStatus },
+    {
+      as: 'status',
+      label: '',
+      width: 0.9,
+      value: (voucher) => voucher.reversedById !== null && voucherStatus(voucher),
+    },
   ];
 }
