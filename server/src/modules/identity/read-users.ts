@@ -12,7 +12,7 @@ const users = (ctx: Ctx) =>
     .leftJoin('users as manager', 'manager.id', 'users.managerId')
     .leftJoin('workSites', 'workSites.id', 'users.siteId')
     .selectAll('users')
-    .select('manager.fullName as managerName', 'workSites.name as siteName')
+    .select(['manager.fullName as managerName', 'workSites.name as siteName'])
     .select('roles.name as roleName');
 
 export const listUsers: UseCase<'users/list'> = (ctx, { active, ...input }) => {
