@@ -40,6 +40,7 @@ create table items (
   constraint items_sku unique (company_id, sku)
 );
 create index items_by_name on items (company_id, name, id);
+create index items_archived on items (company_id, name, id) where archived;
 create index items_by_price on items (company_id, price, id);
 create index items_search on items using gin (search_text gin_trgm_ops) with (fastupdate = off);
 create index items_changed on items (company_id, changed);
@@ -109,6 +110,8 @@ create index stock_lots_by_serial_no on stock_lots (company_id, serial_no) where
 create table stock_vouchers (
   company_id uuid not null default current_company(),
   id uuid not null,
+  -- The order of posting. An id that a device chose says nothing of that.
+  seq bigint generated always as identity,
   number text not null,
   -- What people type to find it: 42 for PN-00042.
   short_number text generated always as (ltrim(split_part(number, '-', 2), '0')) stored,
@@ -129,8 +132,8 @@ create table stock_vouchers (
   foreign key (company_id, party_id) references parties,
   foreign key (company_id, reverses_id) references stock_vouchers
 );
-create index stock_vouchers_by_date on stock_vouchers (company_id, date, id);
-create index stock_vouchers_by_type on stock_vouchers (company_id, type, date, id);
+create index stock_vouchers_by_date on stock_vouchers (company_id, date, seq);
+create index stock_vouchers_by_type on stock_vouchers (company_id, type, date, seq);
 create index stock_vouchers_by_number on stock_vouchers (company_id, short_number);
 create index stock_vouchers_by_party on stock_vouchers (company_id, party_id, date, id) where party_id is not null;
 create index stock_vouchers_by_source on stock_vouchers (company_id, source_id) where source_id is not null;

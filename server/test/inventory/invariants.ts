@@ -15,6 +15,7 @@ const broken = {
 
 export async function expectStockToAddUp(server, { admin, companyId }) {
   for (const [rule, query] of Object.entries(broken)) expect(await server.sql(query, [companyId]), rule).toEqual([]);
+  expect((await admin.call('finance/booksAgree')).checks.filter((check) => !check.agrees)).toEqual([]);
   const always = { from: '2000-01-01', to: '2199-01-01' };
   const { rows } = await admin.call('stock/report', always);
   for (const [stage, total] of Object.entries(await admin.call('stock/reportTotals', always))) {

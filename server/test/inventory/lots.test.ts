@@ -140,3 +140,13 @@ test('bad input names its cause and saves nothing', async () => {
   expect(await lotsOf(item)).toEqual(['A@A1 5']);
   expect((await admin.call('vouchers/list')).rows).toHaveLength(1);
 });
+
+test('a mistyped expiry is corrected by reversing the receipt and entering it again', async () => {
+  const { admin, addItem, addLocation, receive, stockOf } = await warehouse(server);
+  const item = await addItem({ tracking: 'lot' });
+  const { id } = await receive(item, 5, { lotNo: 'A', expiry: '2009-01-01' });
+  await admin.call('vouchers/reverse', { id });
+  await receive(item, 5, { lotNo: 'A', expiry: '2099-01-01', locationId: (await addLocation('B2')).id });
+  await receive(item, 1, { lotNo: 'A' });
+  expect((await stockOf(item)).lots.map((lot) => lot.expiry)).toEqual(['2099-01-01', '2099-01-01']);
+});

@@ -108,6 +108,26 @@ test('goods go back to the supplier in parts that add up to the receipt, from wh
   expect(await found('px3')).toMatchObject([{ id: last.id, partyName: supplier.name, purpose: 'supplierReturn' }]);
 });
 
+test('a billed receipt cannot be reversed, and goes back at the billed price', async () => {
+  const { admin, hire, addItem, receive, books } = await warehouse(server);
+  const { id: partyId } = await admin.call('suppliers/save', { name: 'Ea Kao' });
+  const item = await addItem();
+  const { id, moves } = await receive(item, 10, { unitCost: '100', supplierId: partyId });
+  const [{ id: moveId }] = moves;
+  const { date } = await admin.call('vouchers/get', { id });
+  const bill = { kind: 'payable', partyId, number: '1', date, dueDate: date, amount: 1200, receipts: [{ moveId }] };
+  const { approvalId } = await (await hire('accountant')).call('invoices/submit', bill);
+  await admin.call('approvals/decide', { id: approvalId, decision: 'approved' });
+
+  expect((await refusal(admin.call('vouchers/reverse', { id }))).code).toBe('already_billed');
+  await admin.call('vouchers/returnToSupplier', { id, lines: [{ moveId, qty: '4' }] });
+  expect(await books()).toEqual({ stock: 720, unbilled: 480, payable: -1200 });
+
+  const purposes = async (person) => (await person.call('vouchers/list')).rows.map((voucher) => voucher.purpose);
+  expect(await purposes(admin)).toEqual(['supplierReturn', 'revaluation', 'purchase']);
+  expect(await purposes(await hire('storekeeper'))).toEqual(['supplierReturn', 'purchase']);
+});
+
 test('a role without cost finds no value in vouchers, cards or reports', async () => {
   const { hire, addItem, receive } = await warehouse(server);
   const storekeeper = await hire('storekeeper');

@@ -86,6 +86,7 @@ test('finishing settles the real cost between stock and goods sold, and alerts o
   const giveBack = (qty) => act('returnMaterials', order, { lines: [{ lotId: lots[0].lotId, qty }] });
   expect((await refusal(giveBack('231'))).code).toBe('more_than_issued');
   await giveBack('10');
+  await expectStockToAddUp(server, shop);
 
   expect(await race([act('finish', order), act('finish', order)])).toEqual({ ok: 1, order_closed: 1 });
   expect(await shop.admin.call('productionOrders/get', order)).toMatchObject({

@@ -9,12 +9,16 @@ const placeKey = ({ locationId, lotNo, serialNo }: LotPlace) => [locationId, lot
 /** Serials that share a lot number share its expiry. */
 const expiryKey = ({ lotNo, serialNo }: LotName) => lotNo ?? `\0${serialNo ?? ''}`;
 
+function append(index: Map<string, Lot[]>, key: string, lot: Lot) {
+  if (!index.get(key)?.push(lot)) index.set(key, [lot]);
+}
+
 /** One item's balances, indexed so that a document of many thousand lots or serials takes linear time. */
 export class ItemLots {
   readonly all: Lot[] = [];
   private readonly byId = new Map<string, Lot>();
   private readonly byPlace = new Map<string, Lot>();
-  private readonly byName = new Map<string, Lot>();
+  private readonly byName = new Map<string, Lot[]>();
   private readonly bySerial = new Map<string, Lot[]>();
 
   constructor(
@@ -28,8 +32,8 @@ export class ItemLots {
     this.all.push(lot);
     this.byId.set(lot.id, lot);
     this.byPlace.set(placeKey(lot), lot);
-    this.byName.set(expiryKey(lot), lot);
-    if (lot.serialNo) this.bySerial.set(lot.serialNo, [...this.withSerial(lot.serialNo), lot]);
+    append(this.byName, expiryKey(lot), lot);
+    if (lot.serialNo) append(this.bySerial, lot.serialNo, lot);
     return lot;
   }
 
@@ -37,9 +41,9 @@ export class ItemLots {
     return this.byId.get(id);
   }
 
-  /** A balance of this lot, in whichever location. */
-  withName(name: LotName): Lot | undefined {
-    return this.byName.get(expiryKey(name));
+  /** This lot's balances, in every location. */
+  withName(name: LotName): Lot[] {
+    return this.byName.get(expiryKey(name)) ?? [];
   }
 
   withSerial(serialNo: string): Lot[] {

@@ -19,16 +19,20 @@ export async function lockItems(ctx: Ctx, itemIds: readonly string[]) {
 
 export type NamedStock = LotChoice & { itemId: string };
 
-/** The items' lots that hold stock, that the lines name, or that were counted after `at`. Oldest first. */
+/**
+ * The items' lots that hold stock, that the lines name, or that were counted after `at`, oldest first.
+ * An item may have thousands of serials, so lines that name theirs load only the expired ones besides.
+ */
 export async function loadLots(ctx: Ctx, lines: readonly NamedStock[], at: string): Promise<Lot[]> {
   const named = (key: keyof NamedStock) => anyOf(unique(lines.flatMap((line) => line[key] ?? [])));
+  const wantedWhole = anyOf(unique(lines.flatMap((line) => (line.serialNo ? [] : line.itemId))));
   const lots = await ctx.db
     .selectFrom('stockLots')
     .select(['id', 'itemId', 'locationId', 'lotNo', 'serialNo', 'expiry', 'qty', 'countedAt'])
     .where('itemId', '=', named('itemId'))
     .where((eb) =>
       eb.or([
-        sql<boolean>`in_stock`,
+        eb.and([sql<boolean>`in_stock`, eb('itemId', '=', wantedWhole).or('expiry', '<', ctx.today)]),
         eb('lotNo', 'is', null).and('serialNo', 'is', null),
         eb('countedAt', '>', at),
         eb('id', '=', named('lotId')),

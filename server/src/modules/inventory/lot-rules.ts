@@ -65,16 +65,24 @@ export function requireTracking(item: StockedItem, lot: LotName & { expiry?: str
   requireOneSerial(item, Boolean(lot.serialNo), '1');
 }
 
+/** Only an empty lot takes a new expiry, which lets a mistyped receipt be reversed and entered again. */
+function correctExpiry(book: StockBook, balances: Lot[], corrected: string) {
+  const held = balances.find((lot) => lot.qty !== '0');
+  if (held) {
+    const expiry = held.expiry ? dateText(held.expiry) : m.none;
+    throw refused('other_expiry', m.otherExpiry({ lot: nameOfLot(held) ?? lotLabel, expiry }), { field: 'expiry' });
+  }
+  for (const lot of balances) book.setExpiry(lot, corrected);
+}
+
 /** The one balance that a receipt or a count names, which may be new. */
 export function lotNamedBy(book: StockBook, item: StockedItem, line: LotChoice & { expiry?: string }): Lot {
   const chosen = line.lotId ? found(item.lots.withId(line.lotId), lotLabel) : undefined;
   requireTracking(item, chosen ?? line);
   const { lotNo = null, serialNo = null } = line;
-  const known = chosen ?? item.lots.withName({ lotNo, serialNo });
-  if (known && line.expiry && line.expiry !== known.expiry) {
-    const expiry = known.expiry ? dateText(known.expiry) : m.none;
-    throw refused('other_expiry', m.otherExpiry({ lot: nameOfLot(known) ?? item.name, expiry }), { field: 'expiry' });
-  }
+  const balances = item.lots.withName(chosen ?? { lotNo, serialNo });
+  const [known] = balances;
+  if (known && line.expiry && line.expiry !== known.expiry) correctExpiry(book, balances, line.expiry);
   const expiry = line.expiry ?? known?.expiry ?? null;
   return chosen ?? item.lots.at({ locationId: book.location(line.locationId).id, lotNo, serialNo, expiry });
 }

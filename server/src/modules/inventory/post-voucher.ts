@@ -77,7 +77,7 @@ export async function postVoucher(ctx: Ctx, book: StockBook, header: VoucherHead
     book.save(),
     insertRows(ctx.db, 'stockVouchers', [voucher]),
     insertRows(ctx.db, 'stockMoves', moves),
-    postEntries(ctx, [{ sourceType: 'voucher', sourceId: id, reference: number, memo: header.note, lines }]),
+    postEntries(ctx, [{ sourceType: 'voucher', sourceId: id, reference: number, lines }]),
     raiseAlert(ctx, 'lowStock', ...crossed.map(lowStockNotice)),
   ]);
   return { ...voucher, moves };

@@ -64,7 +64,7 @@ export const listItems: UseCase<'items/list'> = async (
     search,
     byBarcode.map((code) => code.itemId),
   );
-  const items = itemsOf(ctx).where('archived', '=', archived).where(matches);
+  const items = itemsOf(ctx).where('archived', '=', sql.lit(archived)).where(matches);
   return pageOfRows(lowStock ? items.where(sql<boolean>`low`) : items, page, { by: orders[sort], descending });
 };
 

@@ -43,9 +43,11 @@ export const listVouchers: UseCase<'vouchers/list'> = async (ctx, { type, partyI
     vouchers = vouchers.where('shortNumber', '=', digits).where('number', 'ilike', `${letters}%`);
   } else if (search) {
     const { matches } = await indexedSearch(ctx.db, 'parties', search);
-    vouchers = vouchers.where('partyId', 'in', ctx.db.selectFrom('parties').select('id').where(matches));
+    const parties = ctx.db.selectFrom('parties').select('id').where(matches);
+    if (!(await parties.limit(1).executeTakeFirst())) return { rows: [], nextCursor: null };
+    vouchers = vouchers.where('partyId', 'in', parties);
   }
-  return pageOfRows(vouchers, page, { by: ['date', 'id'], descending: true });
+  return pageOfRows(vouchers, page, { by: ['date', 'seq'], descending: true });
 };
 
 /** Shows a transfer's two legs as one line that names both places. */

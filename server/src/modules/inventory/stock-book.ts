@@ -2,7 +2,7 @@ import { groupBy, indexById, unique } from '@erp/domain/core/collections';
 import { decimal, MAX_MONEY, MAX_QUANTITY, shareOf } from '@erp/domain/core/numbers';
 import { found, overLimit } from '@erp/domain/core/refusal';
 import { isLow, itemLabel } from '@erp/domain/inventory/items';
-import { availableOf } from '@erp/domain/inventory/lots';
+import { isExpired, totalOf } from '@erp/domain/inventory/lots';
 import { locationLabel } from '@erp/domain/inventory/stock';
 import Big from 'big.js';
 import type { Selectable } from 'kysely';
@@ -79,7 +79,8 @@ export class StockBook {
   }
 
   available(item: StockedItem): Big {
-    return availableOf(item.lots.all, item.reserved, this.ctx.today);
+    const expired = totalOf(item.lots.all.filter((lot) => isExpired(lot, this.ctx.today)));
+    return Big(item.onHand).minus(expired).minus(item.reserved);
   }
 
   /**
@@ -97,6 +98,11 @@ export class StockBook {
     item.reserved = decimal(Big(item.reserved).plus(qty));
     if (Big(item.reserved).gt(MAX_QUANTITY)) throw overLimit();
     this.changedItems.add(item);
+  }
+
+  setExpiry(lot: Lot, expiry: string): void {
+    lot.expiry = expiry;
+    this.changedLots.add(lot);
   }
 
   /** Without a lot it only corrects the value. A move that a count has already seen comes with its offset. */

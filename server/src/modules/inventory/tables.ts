@@ -36,6 +36,7 @@ declare module '../../kernel/db/tables' {
     };
     stockVouchers: {
       id: string;
+      seq: GeneratedAlways<number>;
       number: string;
       shortNumber: GeneratedAlways<string>;
       person: string | null;

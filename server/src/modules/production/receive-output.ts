@@ -43,7 +43,7 @@ export async function receiveOutput(ctx: Ctx, order: OrderRecord, entry: Entry, 
   const lines: ReceiptLine[] = serials?.map((serialNo) => ({ ...whole, serialNo, qty: '1' })) ?? [whole];
 
   const book = await StockBook.open(ctx, lines, at);
-  const isNewLot = lotNo && !book.item(itemId).lots.withName({ lotNo, serialNo: null });
+  const isNewLot = lotNo && !book.item(itemId).lots.withName({ lotNo, serialNo: null }).length;
   const expiry = entry.expiry ?? (isNewLot && shelfLifeDays ? addDays(ctx.today, shelfLifeDays) : undefined);
   const values = spread(
     value,

@@ -28,9 +28,10 @@ const itemsWithIds = async (ctx: Ctx, ids: string[]) =>
   indexById(await ctx.db.selectFrom('items').select(['id', 'name', 'archived']).where('id', '=', anyOf(ids)).execute());
 
 async function refuseCycles(ctx: Ctx, productIds: string[]) {
+  // `offset 0` keeps each step a look-up by index.
   const partsOf = (product: string) => sql`lateral (
-    select item_id from boms join bom_lines on bom_id = boms.id
-    where product_item_id = ${sql.ref(product)} and not archived offset 0) part`;
+    select item_id from (select id from boms where product_item_id = ${sql.ref(product)} and not archived offset 0) bom,
+      lateral (select item_id from bom_lines where bom_id = bom.id offset 0) line) part`;
   const { rows } = await sql<{ product: string; part: string }>`
     with recursive links (product, part) as (
       select saved.id, part.item_id from unnest(${productIds}::uuid[]) saved (id), ${partsOf('saved.id')}
