@@ -42,7 +42,7 @@ export default [
       await app.tap('Deliver');
       await app.see('3 kg to deliver');
       await app.tap('Deliver all');
-      await app.see('4 delivered');
+      await app.see('Delivered');
       await app.tap('Return goods');
       await app.type('Location A1', '1');
       await app.tap('Restock and credit');

@@ -115,6 +115,7 @@ create table payments (
 );
 create index payments_by_date on payments (company_id, date, id);
 create index payments_by_direction on payments (company_id, direction, date, id);
+create index payments_by_kind on payments (company_id, kind, date, id);
 create index payments_by_party on payments (company_id, party_id, date, id);
 create index payments_by_digits on payments (company_id, digits);
 create index payments_by_request on payments (company_id, request_id) where request_id is not null;

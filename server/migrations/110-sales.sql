@@ -89,6 +89,7 @@ create table shipments (
 );
 create index shipments_by_date on shipments (company_id, date, id) include (customer_id, owner_id, net, cost);
 create index shipments_by_order on shipments (company_id, order_id, id);
+create index shipments_by_owner on shipments (company_id, owner_id, date, id);
 create index shipments_by_customer on shipments (company_id, customer_id, date, id);
 create trigger append_only before update or delete on shipments execute function refuse_change();
 
@@ -121,6 +122,7 @@ create table opportunities (
   foreign key (company_id, customer_id) references parties,
   foreign key (company_id, owner_id) references users
 );
+create index opportunities_latest on opportunities (company_id, moved_at, id);
 create index opportunities_by_stage on opportunities (company_id, stage, moved_at, id);
 create index opportunities_by_owner on opportunities (company_id, owner_id, stage, moved_at, id);
 create index opportunities_by_customer on opportunities (company_id, customer_id);

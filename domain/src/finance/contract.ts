@@ -15,6 +15,7 @@ import {
   nothing,
   pageOf,
   saveOf,
+  sortedBy,
 } from '../core/schemas';
 import { msg } from '../core/text';
 import { fieldsBehind } from '../ledger/figures';
@@ -57,6 +58,7 @@ const invoices = {
       /** Only what was unpaid at this date, longest overdue first. */
       unpaidAt: date.optional(),
       bucket: z.enum([...buckets, 'overdue']).optional(),
+      ...sortedBy('date'),
     }),
     output: pageOf(invoiceRow),
   }),
@@ -159,6 +161,7 @@ const payments = {
       partyId: id.optional(),
       requestId: id.optional(),
       unused: z.boolean().optional(),
+      ...sortedBy('date'),
     }),
     output: pageOf(paymentRow),
   }),

@@ -19,6 +19,7 @@ import {
   positiveQuantity,
   runsForward,
   saveOf,
+  sortedBy,
 } from '../core/schemas';
 import { msg } from '../core/text';
 import { invoiceStatus } from '../finance/invoices';
@@ -48,6 +49,7 @@ const orders = {
       delivered: z.boolean().optional(),
       customerId: id.optional(),
       ownerId: id.optional(),
+      ...sortedBy('number'),
     }),
     output: pageOf(orderRow),
   }),

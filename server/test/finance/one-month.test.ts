@@ -158,3 +158,24 @@ test('Books agree names a difference', async () => {
     { key: 'stock', documents: 10_007, ledger: 10_000, difference: 7 },
   ]);
 });
+
+test('Books agree follows work in progress from materials to the finished order', async () => {
+  const books = await openBooks(server);
+  const { admin } = books;
+  const [beans, coffee] = [await books.addItem(), await books.addItem()];
+  await books.buy(beans, 100, 1000);
+  const line = await admin.call('productionLines/save', { name: 'Rang', workshop: 'Xưởng 1' });
+  const bom = await admin.call('boms/save', {
+    productItemId: coffee.id,
+    lines: [{ itemId: beans.id, qtyPerUnit: '2', lossPct: '0' }],
+  });
+  const { id } = await admin.call('productionOrders/save', { lineId: line.id, bomId: bom.id, plannedQty: '10' });
+  const wip = async () => (await admin.call('finance/booksAgree')).checks.find(({ key }) => key === 'wip');
+
+  await admin.call('productionOrders/issueMaterials', { id, lines: [{ itemId: beans.id, qty: '21' }] });
+  await admin.call('productionOrders/record', { id, goodQty: '4', scrapQty: '0' });
+  expect(await wip()).toMatchObject({ documents: 13_000, ledger: 13_000 });
+  await admin.call('productionOrders/finish', { id });
+  expect(await wip()).toMatchObject({ documents: 0, ledger: 0 });
+  await books.expectAgreement();
+});

@@ -46,12 +46,16 @@ export const listInvoices: UseCase<'invoices/list'> = async (ctx, { kind, partyI
     .select(['category', 'note', 'approvalId', 'orderId', 'requestId', 'userId'])
     .where((eb) => eb.and({ kind, partyId, status }))
     .where(matches)
+    .$if(status === 'approved' || status === 'partial', (all) => all.where('openUntil', '=', sql.lit('infinity')))
     .$if(status === 'draft' || status === 'pending', (all) => all.where('postedOn', 'is', null));
-  if (!asOf) return pageOfRows(invoices, input, { by: ['date', 'id'], descending: true });
+  if (!asOf) return pageOfRows(invoices, input, { by: ['date', 'id'], descending: input.descending ?? true });
 
   const due = bucket && (bucket === 'overdue' ? upTo(asOf) : dueDatesAt(asOf)[bucket]);
   const inBucket = due ? invoices.where('dueDate', '>=', due.from).where('dueDate', '<=', due.to) : invoices;
-  return pageOfRows(inBucket.where(unpaidAt(asOf), '>', 0), input, { by: ['dueDate', 'id'] });
+  return pageOfRows(inBucket.where(unpaidAt(asOf), '>', 0), input, {
+    by: [input.sort ?? 'dueDate', 'id'],
+    descending: input.descending,
+  });
 };
 
 async function receiptsOn(

@@ -29,7 +29,7 @@ export const listPayments: UseCase<'payments/list'> = async (
     .where((eb) => eb.and({ kind, direction, partyId, requestId }))
     .where(matches)
     .$if(unused !== undefined, (all) => all.where('unused', unused ? '>' : '=', sql.lit(0)));
-  return pageOfRows(payments, page, { by: ['date', 'id'], descending: true });
+  return pageOfRows(payments, page, { by: ['date', 'id'], descending: page.descending ?? true });
 };
 
 export const getPayment: UseCase<'payments/get'> = async (ctx, { id }) => {

@@ -22,7 +22,7 @@ export const postedLines = (ctx: CompanyCtx, { from = ALL_TIME.from, to = ALL_TI
           .as('entry'),
       (join) => join.onTrue(),
     )
-    .select([...lineOrder, 'amount', 'sourceType', 'sourceId', 'reference', 'memo', 'reversesId'])
+    .select([...lineOrder, 'amount', 'sourceType', 'sourceId', 'reference', 'memo'])
     .select(sql<string>`entry_id || '/' || line_no`.as('id'))
     .where('journalLines.date', '>=', from)
     .where('journalLines.date', '<=', to);

@@ -3,7 +3,7 @@ import { sumMoney } from '@erp/domain/core/numbers';
 import { found } from '@erp/domain/core/refusal';
 import { entryLabel, topicOf, type Entry } from '@erp/domain/ledger/journal';
 import { ALL_TIME } from '@erp/domain/reports/periods';
-import { sql } from 'kysely';
+import { sql, type AliasableExpression } from 'kysely';
 import type { Ctx } from '../../kernel/context';
 import { pageOfRows } from '../../kernel/db/page';
 import { anyOf } from '../../kernel/db/rows';
@@ -18,7 +18,7 @@ export const partyNameOn = (line: string) => sql<string | null>`coalesce(
 export const lineCategoryName = sql<string | null>`(
   select name from expense_categories where code = journal_lines.category and journal_lines.account = 'opex')`;
 
-/** Newest first. */
+/** In the order of the ids. */
 async function entriesOf(ctx: Ctx, ids: string[]): Promise<Entry[]> {
   const [entries, allLines] = await Promise.all([
     ctx.db
@@ -66,21 +66,24 @@ async function idsMatching(ctx: Ctx, search: string): Promise<string[]> {
   return rows.map((row) => row.id);
 }
 
+/** Starts from whichever is fewest: the manual entries, an account's lines, or all entries. */
+function datedEntries(ctx: Ctx, account?: string, manual?: boolean): AliasableExpression<{ id: string; date: string }> {
+  if (account && !manual)
+    return ctx.db.selectFrom('journalLines').select(['entryId as id', 'date']).where('account', '=', account);
+  return ctx.db
+    .selectFrom('journalEntries')
+    .select(['id', 'date'])
+    .$if(Boolean(manual), (all) => all.where('sourceType', '=', sql.lit('entry')))
+    .$if(Boolean(account), (all) =>
+      all.where(sql<boolean>`${account} in (select account from journal_lines where entry_id = journal_entries.id)`),
+    );
+}
+
 export const listJournal: UseCase<'journal/list'> = async (ctx, { account, manual, search, ...input }) => {
   const { from = ALL_TIME.from, to = ALL_TIME.to } = input;
-  const entries = ctx.db.selectFrom('journalEntries');
-  const byHand = entries.where('sourceType', '=', sql.lit('entry'));
-  const dated = account
-    ? ctx.db
-        .selectFrom('journalLines')
-        .select(['entryId as id', 'date'])
-        .where('account', '=', account)
-        .$if(Boolean(manual), (lines) => lines.where('entryId', 'in', byHand.select('id')))
-        .as('dated')
-    : (manual ? byHand : entries).select(['id', 'date']).as('dated');
   const matching = search ? await idsMatching(ctx, search) : [];
   const listed = ctx.db
-    .selectFrom(dated)
+    .selectFrom(datedEntries(ctx, account, manual).as('dated'))
     .select('id')
     .where('date', '>=', from)
     .where('date', '<=', to)

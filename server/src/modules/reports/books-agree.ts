@@ -31,6 +31,16 @@ const ofDebts = (kind: DebtKind) =>
 
 export const bookChecks: BookCheck[] = [
   ofAccount('stock', () => sql`(select sum(value) from item_stock)`),
+  // Materials issued less output received, on open orders only: a finished one must have left nothing behind.
+  ofAccount(
+    'wip',
+    () => sql`(
+      select -sum(coalesce(move.origin_value, move.value))
+      from production_orders,
+        lateral (select id from stock_vouchers where source_id = production_orders.id offset 0) voucher,
+        lateral (select * from stock_moves where voucher_id = voucher.id offset 0) move
+      where is_open and move.type in ('receipt', 'issue'))`,
+  ),
   ofDebts('receivable'),
   ofDebts('payable'),
   ofAccount(

@@ -21,8 +21,8 @@ async function debtorOrCreditor(ctx: Ctx, partyId: string) {
   );
   if (party.kind === 'supplier' && !ctx.may(worksIn('finance'))) throw notAllowed();
   const kind = debtKindOf[party.kind];
-  // Written so that only the party's index can serve it: the account's would read every party's lines.
-  const isTheirs = sql<boolean>`journal_lines.party_id = ${partyId} and account || '' = ${kind}`;
+  // A supplier's goods not yet billed are no debt so far.
+  const isTheirs = sql<boolean>`journal_lines.party_id = ${partyId} and account <> 'unbilled'`;
   return { kind, partyName: party.name, isTheirs };
 }
 
@@ -57,13 +57,10 @@ export const getStatement: UseCase<'statements/get'> = async (ctx, { partyId, fr
 export const listStatementLines: UseCase<'statements/lines'> = async (ctx, { partyId, ...input }) => {
   const { kind, isTheirs } = await debtorOrCreditor(ctx, partyId);
   const lines = postedLines(ctx, input)
-    .select(
-      sql<PaymentRow['type'] | null>`(
-      select type from payments
-      where id = coalesce((select source_id from journal_entries where id = entry.reverses_id), entry.source_id))`.as(
-        'type',
-      ),
-    )
+    .select([
+      sql<PaymentRow['type'] | null>`(select type from payments where id = entry.source_id)`.as('type'),
+      sql<string | null>`(select source_type from journal_entries where id = entry.reverses_id)`.as('reversed'),
+    ])
     .where(isTheirs);
   const { rows, nextCursor } = await pageOfRows(lines, input, { by: lineOrder });
   if (!rows[0]) return { rows: [], nextCursor };
@@ -75,13 +72,13 @@ export const listStatementLines: UseCase<'statements/lines'> = async (ctx, { par
     .where(isTheirs)
     .where('date', '<=', date)
     .executeTakeFirstOrThrow();
-  const described = rows.map(({ type, ...row }) => {
-    const what = type ? paymentTitle({ kind, type }) : subjectLabels[kind];
+  const described = rows.map(({ type, reversed, ...row }) => {
+    const what = type && reversed !== 'invoice' ? paymentTitle({ kind, type }) : subjectLabels[kind];
     sum += row.amount;
     return {
       ...row,
       kind,
-      what: row.reversesId ? reversalOf({ what }) : what,
+      what: reversed ? reversalOf({ what }) : what,
       amount: asDebit(kind, row.amount),
       balance: asDebit(kind, sum),
     };

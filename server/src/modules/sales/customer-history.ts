@@ -5,20 +5,22 @@ import { foldsToWords } from '../../kernel/db/search';
 import type { UseCase } from '../../kernel/handlers';
 import { getParty } from '../parties/read-parties';
 
-/** With no condition of their own, the three indexes are merged in order and a page reads only its own rows. */
-const events = sql<{ id: string; date: string; partyId: string }>`(
-  select 'order'::text as record, customer_id as party_id, id, number, date, grand_total as amount,
-    status, null::text as type, delivered, null::date as due_date, false as reversed from orders
+/** Each part is put in order by its own index, so that they are merged and a page reads only its own rows. */
+const eventsOf = (customerId: string) => sql<{ id: string; date: string }>`(
+  (select 'order'::text as record, id, number, date, grand_total as amount,
+    status, null::text as type, delivered, null::date as due_date, false as reversed
+    from orders where customer_id = ${customerId} order by date desc, id desc)
   union all
-  select 'invoice', party_id, id, number, date, amount, status, null, false, due_date, reversed from invoices
+  (select 'invoice'::text, id, number, date, amount, status, null::text, false, due_date, reversed
+    from invoices where party_id = ${customerId} and posted_on is not null order by date desc, id desc)
   union all
-  select 'payment', party_id, id, number, date, amount, null, type, false, null, reversed_on is not null from payments)`;
+  (select 'payment'::text, id, number, date, amount, null::text, type, false, null::date as due_date, reversed_on is not null
+    from payments where party_id = ${customerId} order by date desc, id desc))`;
 
 export const customerHistory: UseCase<'customers/history'> = async (ctx, { customerId, ...page }) => {
   const theirs = ctx.db
-    .selectFrom(events.as('events'))
+    .selectFrom(eventsOf(customerId).as('events'))
     .selectAll()
-    .where('partyId', '=', customerId)
     .where(foldsToWords(['number'], page.search))
     .$castTo<RowOf<'customers/history'>>();
   const [history] = await Promise.all([

@@ -17,7 +17,7 @@ const m = {
   status: msg('Trạng thái', 'Status'),
   position: msg('STT', 'No.'),
   unit: msg('ĐVT', 'Unit'),
-  quantity: msg('Số lượng', 'Quantity'),
+  quantity: msg('SL', 'Qty'),
   rate: msg('Thuế', 'VAT'),
   amount: msg('Thành tiền', 'Amount'),
   lot: msg('Lô, sê-ri', 'Lot or serial'),

@@ -27,7 +27,7 @@ export const listOrders: UseCase<'orders/list'> = async (ctx, { status, delivere
     .$if(delivered === false || (status !== undefined && status !== 'confirmed'), (all) =>
       all.where(sql<boolean>`not delivered`),
     );
-  return pageOfRows(orders, page, { by: ['seq'], descending: true });
+  return pageOfRows(orders, page, { by: ['seq'], descending: page.descending ?? true });
 };
 
 export const countOrders: UseCase<'orders/count'> = (ctx) =>

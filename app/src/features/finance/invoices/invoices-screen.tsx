@@ -90,7 +90,7 @@ export default function InvoicesScreen({ view = 'all', asOf, partyId, ...params 
       columns={[
         { as: 'title', label: partyLabels[partyKindOf[kind]], value: (invoice) => invoice.partyName },
         { as: 'detail', label: invoiceFields.number.label, width: 1.2, value: invoiceName },
-        { as: 'detail', label: words.date, width: 1.3, value: (invoice) => format.date(invoice.date) },
+        { as: 'detail', label: words.date, sort: 'date', width: 1.3, value: (invoice) => format.date(invoice.date) },
         { as: 'text', label: invoiceFields.dueDate.label, value: (invoice) => format.date(invoice.dueDate) },
         seesFigures(useMember().sees, kind) && {
           as: 'figure',

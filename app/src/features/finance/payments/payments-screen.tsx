@@ -95,7 +95,7 @@ export default function PaymentsScreen({ view = 'all', kind, partyId }: PropsOf<
         columns={[
           { as: 'title', label: m.who, value: (payment) => payment.partyName ?? paymentTitle(payment) },
           { as: 'detail', label: ledgerWords.document, value: (payment) => payment.number },
-          { as: 'detail', label: words.date, width: 1.1, value: (payment) => format.date(payment.date) },
+          { as: 'detail', label: words.date, sort: 'date', width: 1.1, value: (payment) => format.date(payment.date) },
           { as: 'text', label: m.type, width: 1.4, value: paymentTitle },
           { as: 'text', label: accountLabel, value: ({ accountName }) => accountName && standardName(accountName) },
           {

@@ -55,7 +55,7 @@ function Notices({ order: { flagged, quotedTotal, total = 0, overCreditBy, cance
   );
 }
 
-function Goods({ order: { lines, shipments } }: { order: Order }) {
+function Goods({ order: { lines, shipments, delivered } }: { order: Order }) {
   const go = useGo();
   const format = useFormat();
   const progress = (text: typeof m.delivered, qty: string) => qty !== '0' && text({ qty: numberText(qty) });
@@ -82,7 +82,7 @@ function Goods({ order: { lines, shipments } }: { order: Order }) {
             detail={joined(
               format.quantity(line.qty, line.unit),
               format.money(line.unitPrice),
-              progress(m.delivered, line.deliveredQty),
+              !delivered && progress(m.delivered, line.deliveredQty),
               progress(m.returned, line.returnedQty),
             )}
             figure={format.money(line.amount)}

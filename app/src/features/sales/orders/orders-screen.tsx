@@ -55,7 +55,7 @@ export default function OrdersScreen({ view = 'all' }: PropsOf<typeof routes.ord
       open={({ id }) => routes.order({ id })}
       columns={[
         { as: 'title', label: partyLabels.customer, value: (order) => order.customerName },
-        { as: 'detail', label: m.number, value: (order) => order.number },
+        { as: 'detail', label: m.number, sort: 'number', value: (order) => order.number },
         { as: 'text', label: words.date, value: (order) => format.date(order.date) },
         { as: 'text', label: orderWords.owner, width: 1.4, value: (order) => order.ownerName },
         seesFigures(sees, 'sales') && {

@@ -22,6 +22,8 @@ import { Group } from '../../../ui/group';
 import { TickBox } from '../../../ui/inputs/choices';
 import { DecimalBox } from '../../../ui/inputs/number-box';
 import { joined, words } from '../../../ui/language';
+import { Stack } from '../../../ui/layout';
+import { Txt } from '../../../ui/txt';
 
 const m = {
   nothing: msg('Hãy nhập số lượng cho ít nhất một dòng', 'Enter a quantity on at least one line'),
@@ -35,7 +37,7 @@ const kinds = {
   delivery: {
     command: 'orders/deliver',
     title: msg('Giao hàng', 'Deliver'),
-    left: msg('cần giao {qty}', '{qty} to deliver'),
+    left: msg('Cần giao {qty}', '{qty} to deliver'),
     holds: msg('có {qty}', '{qty} there'),
     all: msg('Giao toàn bộ', 'Deliver all'),
     part: msg('Giao một phần', 'Deliver this part'),
@@ -43,7 +45,7 @@ const kinds = {
   return: {
     command: 'orders/return',
     title: msg('Nhận trả hàng', 'Return goods'),
-    left: msg('khách đang giữ {qty}', 'customer has {qty}'),
+    left: msg('Khách đang giữ {qty}', 'The customer has {qty}'),
     holds: msg('đã giao {qty}', '{qty} delivered'),
     all: msg('Nhập lại toàn bộ và giảm nợ', 'Restock and credit all'),
     part: msg('Nhập lại kho và giảm nợ', 'Restock and credit'),
@@ -138,7 +140,13 @@ function LotForm({ id, type, plan }: Props & { plan: Output<'orders/planLots'> }
       action={isAll ? kind.all : kind.part}
     >
       {plan.items.map(({ itemId, itemName, unit, left, lots }) => (
-        <Group key={itemId} padded title={joined(itemName, kind.left({ qty: format.quantity(left, unit) }))}>
+        <Group key={itemId} padded>
+          <Stack>
+            <Txt kind="strong" isHeading>
+              {itemName}
+            </Txt>
+            <Txt color="quiet">{kind.left({ qty: format.quantity(left, unit) })}</Txt>
+          </Stack>
           {!lots.length && <Badge tone="warning" label={m.noStock} />}
           {lots.map((lot) => (
             <LotInput key={lot.lotId} {...{ lot, unit, type }} {...inputOf(itemId, lot)} />
