@@ -91,3 +91,33 @@ test('a push that opens the app shows its record once, and Profile switches its 
   await page.getByRole('switch', { name: 'Requests to decide', checked: true }).click();
   await expect.poll(async () => (await admin.call('push/settings')).muted).toEqual(['approval']);
 });
+
+test('the service worker shows a push as a notification', async ({ app, page, context, baseURL }) => {
+  await context.grantPermissions(['notifications']);
+  await app.see('Send code');
+  await page.evaluate(async () => void (await navigator.serviceWorker.ready));
+  const devtools = await context.newCDPSession(page);
+  const registered = new Promise((resolve) =>
+    devtools.on('ServiceWorker.workerRegistrationUpdated', ({ registrations: [first] }) => first && resolve(first)),
+  );
+  await devtools.send('ServiceWorker.enable');
+  const { registrationId } = await registered;
+
+  const push = {
+    title: 'Spend request from Khoa',
+    body: 'Open it.',
+    data: { id: '1', refType: 'approval', refId: '2' },
+  };
+  await devtools.send('ServiceWorker.deliverPushMessage', {
+    origin: baseURL,
+    registrationId,
+    data: JSON.stringify(push),
+  });
+  const shown = async () =>
+    (await (await navigator.serviceWorker.ready).getNotifications()).map(({ title, body, data }) => ({
+      title,
+      body,
+      data,
+    }));
+  await expect.poll(() => page.evaluate(shown)).toEqual([push]);
+});

@@ -45,7 +45,7 @@ function NoSite() {
 
 function Today({ today, month }: { today: Output<'attendance/today'>; month: string }) {
   const format = useFormat();
-  const { action, controls } = useClock(today);
+  const { action, controls, outcome } = useClock(today);
   const { headline, worked, isIn } = useStanding(today.shifts);
   const { site } = today;
   return (
@@ -54,6 +54,7 @@ function Today({ today, month }: { today: Output<'attendance/today'>; month: str
       subtitle={dayText(format.today)}
       width="form"
       action={site !== null && action}
+      footer={outcome}
     >
       <Group padded>
         <Inline gap={4}>

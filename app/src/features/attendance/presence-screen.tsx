@@ -16,7 +16,10 @@ import { joined, words } from '../../ui/language';
 import { dayText, useTimesText } from './labels';
 import { attendanceRoutes as routes, attendanceWords } from './routes';
 
-const empty = { icon: UserCheck, title: msg('Bạn chưa phụ trách nhân viên nào', 'Nobody reports to you yet') };
+const empty = {
+  icon: UserCheck,
+  title: msg('Chưa có nhân viên nào của bạn được gán nơi làm việc', 'None of your people has a work site yet'),
+};
 const tones = { in: 'good', out: 'quiet', leave: 'accent', absent: 'warning' } as const;
 
 export default function PresenceScreen({ presence }: PropsOf<typeof routes.presence>) {

@@ -26,9 +26,8 @@ const m = {
 
 function column(label: Text, unit: (figure: string) => Text, ...figures: TimesheetFigure[]) {
   const total = (rows: readonly TimesheetRow[]) =>
-    sumDecimals(rows.flatMap((row) => figures.map((figure) => row.totals[figure])));
-  const text = (rows: readonly TimesheetRow[]) => (total(rows).eq(0) ? undefined : unit(total(rows).toFixed()));
-  return { label, value: (row: TimesheetRow) => text([row]), total: text };
+    unit(sumDecimals(rows.flatMap((row) => figures.map((figure) => row.totals[figure]))).toFixed());
+  return { label, value: (row: TimesheetRow) => total([row]), total };
 }
 
 export default function TimesheetScreen(props: PropsOf<typeof routes.timesheet>) {

@@ -97,7 +97,6 @@ export function useClock({ site, isEnrolled, nextKind }: Output<'attendance/toda
 
   const controls = (
     <>
-      {outcome && <Notice {...outcome} />}
       {!isOnline && <Notice tone="warning" label={needsConnection} />}
       {site?.method === 'either' && (
         <Chips label={siteFields.method.label} options={methodLabels} value={method} onChange={setChosen} />
@@ -111,5 +110,5 @@ export function useClock({ site, isEnrolled, nextKind }: Output<'attendance/toda
       )}
     </>
   );
-  return { action, controls };
+  return { action, controls, outcome: outcome && <Notice {...outcome} /> };
 }

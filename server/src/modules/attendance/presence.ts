@@ -7,7 +7,7 @@ import { holdsWords } from '../../kernel/db/search';
 import type { UseCase } from '../../kernel/handlers';
 import { awaitingReview } from './read-punches';
 import { isOfToday } from './read-shifts';
-import { team } from './team';
+import { punchingTeam } from './team';
 
 /** The caller's people, each with their latest shift of today. */
 function board(ctx: Ctx) {
@@ -27,7 +27,7 @@ function board(ctx: Ctx) {
   const presence = sql<Presence>`case when state = 'open' then 'in' when state = 'closed' then 'out'
     when users.id in ${onLeave} then 'leave' else 'absent' end`;
 
-  const people = team(ctx)
+  const people = punchingTeam(ctx)
     .leftJoin(latest.as('latest'), 'latest.userId', 'users.id')
     .leftJoin('workSites', 'workSites.id', 'users.siteId')
     .select([
@@ -38,8 +38,7 @@ function board(ctx: Ctx) {
       'startedAt',
       'endedAt',
       presence.as('presence'),
-    ])
-    .where('users.active', '=', true);
+    ]);
   return ctx.db.selectFrom(people.as('people'));
 }
 

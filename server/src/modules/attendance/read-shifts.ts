@@ -7,7 +7,7 @@ import type { UseCase } from '../../kernel/handlers';
 import { isRunning } from './close-forgotten';
 import { isInReview, punches, withMessage } from './read-punches';
 import { ownSite } from './sites';
-import { requireViewer, team } from './team';
+import { punchingTeam, requireViewer } from './team';
 
 export const hasPunchInReview = sql<boolean>`shifts.id in (select shift_id from attendance where ${isInReview})`;
 
@@ -49,7 +49,7 @@ export const getToday: UseCase<'attendance/today'> = async (ctx) => {
     ownSite(ctx),
     ctx.db.selectFrom('faceEnrolments').select('userId').where('userId', '=', ctx.user.id).executeTakeFirst(),
     shifts(ctx).where('userId', '=', ctx.user.id).where(isOfToday(ctx)).orderBy('startedAt').execute(),
-    team(ctx).select('id').where('id', '<>', ctx.user.id).where('active', '=', true).limit(1).executeTakeFirst(),
+    punchingTeam(ctx).select('id').where('id', '<>', ctx.user.id).limit(1).executeTakeFirst(),
   ]);
   return {
     site: site ?? null,

@@ -25,6 +25,10 @@ export function isOverseen(ctx: Ctx) {
 
 export const team = (ctx: Ctx) => ctx.db.selectFrom('users').where(isOverseen(ctx));
 
+/** Someone with no work site cannot punch, and so is never missing. */
+export const punchingTeam = (ctx: Ctx) =>
+  team(ctx).where('users.active', '=', true).where('users.siteId', 'is not', null);
+
 export const mayReview = async (ctx: Ctx, userId: string): Promise<boolean> =>
   userId !== ctx.user.id && (await team(ctx).select('id').where('id', '=', userId).executeTakeFirst()) !== undefined;
 
