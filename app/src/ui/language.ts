@@ -22,6 +22,7 @@ export function joined(...parts: (Label | null | undefined | false)[]): Text {
 export const words = {
   add: msg('Thêm', 'Add'),
   all: msg('Tất cả', 'All'),
+  amount: msg('Số tiền', 'Amount'),
   back: msg('Quay lại', 'Back'),
   cancel: msg('Hủy', 'Cancel'),
   choose: msg('Chọn', 'Choose'),

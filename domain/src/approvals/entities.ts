@@ -22,7 +22,6 @@ export type ApprovalStatus = keyof typeof approvalStatusLabels;
 export const approvalStatus = z.enum(keysOf(approvalStatusLabels));
 
 export const approvalFields = defineFields('Approval', approvalLabel, {
-  amount: msg('Số tiền', 'Amount'),
   reason: msg('Lý do', 'Reason'),
 });
 
@@ -50,7 +49,7 @@ const amountFields: Record<Subject, Field[]> = {
   budget: [budgetFields.amount],
 };
 
-export const revealedByAmount = (subject: Subject): Field[] => [approvalFields.amount, ...amountFields[subject]];
+export const revealedByAmount = (subject: Subject): Field[] => amountFields[subject];
 
 const person = z.object({ id, fullName: name });
 const reason = reveals(z.string().nullable(), approvalFields.reason);

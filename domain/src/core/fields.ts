@@ -39,8 +39,19 @@ export function defineFields<Name extends string>(
   return Object.fromEntries(names.map((field) => [field, describe(field)])) as Record<Name, Field>;
 }
 
-export const accessTo = (rules: readonly FieldRule[], { entity, field }: FieldName): FieldAccess =>
-  rules.find((rule) => rule.entity === entity && rule.field === field)?.access ?? 'write';
+/** Fields that give others away, and so are hidden with them: price times quantity is a total, and bills set costs. */
+const hiddenWith: Record<string, readonly string[]> = {
+  'Item.price': ['SalesOrder.total', 'Invoice.amount'],
+  'DiscountPolicy.percent': ['SalesOrder.discount'],
+  'Item.cost': ['Invoice.amount', 'Payment.amount'],
+};
+
+export function accessTo(rules: readonly FieldRule[], { entity, field }: FieldName): FieldAccess {
+  const givenAway = hiddenWith[`${entity}.${field}`];
+  if (givenAway && rules.some((rule) => rule.access === 'hidden' && givenAway.includes(`${rule.entity}.${rule.field}`)))
+    return 'hidden';
+  return rules.find((rule) => rule.entity === entity && rule.field === field)?.access ?? 'write';
+}
 
 export interface Tag {
   kind: 'reveals' | 'writes' | 'secret';

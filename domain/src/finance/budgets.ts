@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { approvalFields, approvalStatus } from '../approvals/entities';
+import { approvalStatus } from '../approvals/entities';
 import { reveals, writes } from '../core/fields';
 import { balance, code, id, instant, money, name, note } from '../core/schemas';
 import { msg } from '../core/text';
@@ -62,5 +62,5 @@ export type BudgetLine = z.infer<typeof budgetLine>;
 export const budgetEffect = z.object({
   period: month,
   line: budgetLine.nullable(),
-  overBy: reveals(balance, approvalFields.amount, ...leftReveals),
+  overBy: reveals(balance, ...leftReveals),
 });

@@ -16,8 +16,8 @@ export const invoiceFields = defineFields(
   },
   {
     amount: msg(
-      'Công nợ, các khoản thu chi, sổ sách và báo cáo tài chính',
-      'Debts, payments, the journal and financial reports',
+      'Giá bán, giá vốn, công nợ, các khoản thu chi, sổ sách và báo cáo tài chính',
+      'Prices, costs, debts, payments, the journal and financial reports',
     ),
   },
 );
@@ -29,8 +29,8 @@ export const paymentFields = defineFields(
   { amount, note },
   {
     amount: msg(
-      'Số đã trả, công nợ, dòng tiền và số dư các tài khoản',
-      'Amounts paid, debts, cash flow and account balances',
+      'Giá vốn, số đã trả, công nợ, dòng tiền và số dư các tài khoản',
+      'Costs, amounts paid, debts, cash flow and account balances',
     ),
   },
 );

@@ -7,6 +7,7 @@ import { item, itemFields } from '../inventory/items';
 import { location, stockLot } from '../inventory/stock';
 import { ledgerContract } from '../ledger/contract';
 import { customer, supplier } from '../parties/entities';
+import { discountPolicy } from '../sales/policies';
 
 const lot = stockLot.pick({ id: true, locationId: true, lotNo: true, serialNo: true, expiry: true, qty: true });
 
@@ -20,6 +21,7 @@ const collections = z.object({
   locations: z.array(location.extend({ seq: z.int() })),
   customers: z.array(customer),
   suppliers: z.array(supplier),
+  discountPolicies: z.array(discountPolicy),
   expenseCategories: ledgerContract['expenseCategories/list'].output.shape.rows,
 });
 export type Collections = z.infer<typeof collections>;

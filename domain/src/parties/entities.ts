@@ -39,7 +39,8 @@ const partyOf = (fields: typeof supplierFields) =>
     taxCode: reveals(z.string().nullable(), fields.taxCode),
     address: reveals(z.string().nullable(), fields.address),
     contacts: reveals(contacts, fields.contacts),
-    paymentTermsDays: reveals(paymentTermsDays, fields.paymentTermsDays),
+    /** Cannot be hidden, since every due date gives it away. Absent only on a customer not yet sent. */
+    paymentTermsDays: paymentTermsDays.optional(),
     archived: z.boolean(),
   });
 

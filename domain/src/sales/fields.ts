@@ -12,7 +12,10 @@ export const orderFields = defineFields(
   'SalesOrder',
   orderLabel,
   { discount: msg('Chiết khấu', 'Discount'), total: msg('Tổng trước thuế', 'Total'), note },
-  { discount: salesFigures, total: salesFigures },
+  {
+    discount: msg('{figures}, mức chiết khấu', '{figures}, and discount rates')({ figures: salesFigures }),
+    total: msg('{figures}, giá bán', '{figures}, and prices')({ figures: salesFigures }),
+  },
 );
 
 export const policyLabel = msg('Chính sách chiết khấu', 'Discount policy');

@@ -13,6 +13,11 @@ const reused = msg(
   'This clientId was already used for something else.',
 );
 
+const refusedBefore = msg(
+  'Thao tác này đã bị từ chối trước đó. Hãy kiểm tra rồi gửi lại.',
+  'This was refused earlier. Check it and send it anew.',
+);
+
 export interface SentCommand {
   name: OperationName;
   input: Record<string, unknown>;
@@ -20,7 +25,11 @@ export interface SentCommand {
   keys: Keys;
 }
 
-export type Outcome = { result: unknown } | { refusal: Pick<Refusal, 'status' | 'code' | 'text' | 'details'> };
+export type Outcome =
+  { result: unknown } | { refusal: Pick<Refusal, 'status' | 'code' | 'text' | 'details'>; hidden?: string[] };
+
+const hiddenFrom = ({ role }: Ctx) =>
+  role.fieldRules.flatMap(({ entity, field, access }) => (access === 'hidden' ? `${entity}.${field}` : []));
 
 /** Leaves out `at`: the outbox corrects it by the device's clock error, which may differ from one try to the next. */
 function fingerprintOf({ name, input, bytes, keys }: SentCommand, userId: string): string {
@@ -71,7 +80,7 @@ export async function firstOutcome(
   command: SentCommand,
   { status, code, text, details }: Refusal,
 ): Promise<Outcome> {
-  const row = rowOf(ctx, command, { refusal: { status, code, text, details } });
+  const row = rowOf(ctx, command, { refusal: { status, code, text, details }, hidden: hiddenFrom(ctx) });
   await ctx.db
     .insertInto('commands')
     .values(row)
@@ -83,7 +92,10 @@ export async function firstOutcome(
     .where('clientId', '=', ctx.clientId)
     .executeTakeFirstOrThrow();
   if (first.fingerprint !== row.fingerprint) throw refused('client_id_reused', reused, { field: 'clientId' });
-  return JSON.parse(first.outcome ?? '') as Outcome;
+  const outcome = JSON.parse(first.outcome ?? '') as Outcome;
+  if ('result' in outcome || hiddenFrom(ctx).every((field) => outcome.hidden?.includes(field))) return outcome;
+  // Its words may quote a figure that has been hidden since.
+  return { refusal: { ...outcome.refusal, text: refusedBefore } };
 }
 
 export function resultOf(outcome: Outcome): unknown {

@@ -104,6 +104,7 @@ export function localAnswers(records: Records, entries: readonly OutboxEntry[], 
     },
     'suppliers/get': ({ id }) => suppliers.get(id),
     'suppliers/list': (input) => (input.sort ? undefined : paged(suppliers.search(input.search), input)),
+    'discountPolicies/list': (input) => paged(records.discountPolicies.search(input.search), input),
     'expenseCategories/list': (input) => paged(records.expenseCategories.search(input.search), input),
   };
 }

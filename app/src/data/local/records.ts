@@ -19,5 +19,6 @@ export const emptyRecords = (): Records => ({
   locations: new Collection(({ warehouseName, code }) => `${warehouseName}\n${code}`),
   customers: new Collection<Local<'customers'>>(nameAndCode),
   suppliers: new Collection<Local<'suppliers'>>(nameAndCode),
+  discountPolicies: new Collection(({ name }) => name),
   expenseCategories: new Collection(({ name }) => `${name}\n${standardName(name).vi}`),
 });

@@ -1,4 +1,4 @@
-import { approvalFields, type Approval } from '@erp/domain/approvals/entities';
+import { type Approval } from '@erp/domain/approvals/entities';
 import { sumMoney } from '@erp/domain/core/numbers';
 import { msg } from '@erp/domain/core/text';
 import { approvalTypeLabels, type ApprovalType } from '@erp/domain/identity/roles';
@@ -40,7 +40,7 @@ function standingOf({ status, routedTo, urgent, canDecide }: Approval, userId: s
 export function useApprovalList(type: ApprovalType | undefined) {
   const go = useGo();
   const format = useFormat();
-  const { user, sees } = useMember();
+  const { user } = useMember();
   const columns: ColumnList<Approval> = [
     { as: 'title', label: approvalWords.requester, width: 1.5, value: (row) => row.requesterName },
     { as: 'detail', label: m.type, value: (row) => approvalTypeLabels[row.type] },
@@ -51,9 +51,9 @@ export function useApprovalList(type: ApprovalType | undefined) {
       value: (row) => format.instant(row.decidedAt) ?? ageText(row.createdAt, format.now),
     },
     { as: 'detail', label: m.about, width: 2, value: (row) => row.title },
-    sees(approvalFields.amount) && {
+    {
       as: 'figure',
-      label: approvalFields.amount.label,
+      label: words.amount,
       width: 1.5,
       value: (row) => format.money(row.amount),
       total: (rows) => format.money(sumMoney(rows.map((row) => row.amount ?? 0)) || null),

@@ -67,10 +67,10 @@ function Evidence({ punch }: { punch: Punch }) {
   const inMetres = (length: number | null) => (length === null ? null : metres({ metres: numberText(length) }));
   return (
     <Group>
-      <Row title={punch.message} status={resultStatus(punch.result)} />
+      <Row title={punch.message ?? punchKindLabels[punch.kind]} status={resultStatus(punch.result)} />
       <Fact label={siteFields.method.label} value={doubt === 'forgotten' ? null : methodLabels[punch.method]} />
       <Fact label={m.score} value={score === null ? null : numberText(Big(score).round(2, Big.roundDown), 2)} />
-      <Fact label={m.distance} value={inMetres(punch.distanceM)} />
+      <Fact label={m.distance} value={inMetres(punch.distanceM ?? null)} />
       <Fact label={m.accuracy} value={inMetres(punch.accuracyM)} />
       <Fact label={m.position} value={[lat, lng].flatMap((degrees) => degrees?.toFixed(5) ?? []).join(', ')} />
       <Fact label={m.reviewer} value={punch.reviewerName} />

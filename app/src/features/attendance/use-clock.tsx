@@ -1,4 +1,4 @@
-import { faceNotEnrolled, type Punch } from '@erp/domain/attendance/punches';
+import { resultLabels, faceNotEnrolled, type Punch } from '@erp/domain/attendance/punches';
 import { methodLabels, siteFields, type Method } from '@erp/domain/attendance/sites';
 import type { Input, Output } from '@erp/domain/contract';
 import { msg } from '@erp/domain/core/text';
@@ -41,7 +41,7 @@ type Outcome = Status & { detail?: Label };
 
 const outcomeOf = ({ result, message }: Punch) =>
   match<Punch['result'], Outcome>(result)
-    .with('accepted', () => ({ tone: 'good', label: message }))
+    .with('accepted', () => ({ tone: 'good', label: message ?? resultLabels.accepted }))
     .with('review', () => ({ tone: 'warning', label: m.inReview, detail: message }))
     .with('rejected', () => ({ tone: 'bad', label: m.rejected, detail: message }))
     .exhaustive();

@@ -1,4 +1,3 @@
-import { approvalFields } from '@erp/domain/approvals/entities';
 import { daysText, hoursText } from '@erp/domain/calendar/work-calendar';
 import { msg } from '@erp/domain/core/text';
 import { approvalTypeLabels } from '@erp/domain/identity/roles';
@@ -53,7 +52,7 @@ export default function RequestsScreen() {
         { as: 'text', label: m.sent, width: 1.3, value: (row) => format.instant(row.createdAt) },
         {
           as: 'figure',
-          label: approvalFields.amount.label,
+          label: words.amount,
           value: (row) => ('amount' in row ? format.money(row.amount) : undefined),
         },
         { as: 'status', label: words.status, value: (row) => statusOf(row.status) },

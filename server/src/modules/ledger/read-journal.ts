@@ -45,8 +45,9 @@ async function entriesOf(ctx: Ctx, ids: string[]): Promise<Entry[]> {
       .where('entryId', '=', anyOf(ids))
       .execute(),
   ]);
-  const debitsFirst = allLines.sort((a, b) => Math.sign(b.amount) - Math.sign(a.amount) || a.lineNo - b.lineNo);
-  const linesOf = groupBy(debitsFirst, (line) => line.entryId);
+  // As posted. Debits first would give away the sign of a hidden amount.
+  const inOrder = allLines.sort((a, b) => a.lineNo - b.lineNo);
+  const linesOf = groupBy(inOrder, (line) => line.entryId);
   return entries
     .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
     .map((entry) => {

@@ -42,7 +42,7 @@ export const listChanges: UseCase<'offline/changes'> = async (ctx, input) => {
     return rows;
   }
 
-  const [items, locations, customers, suppliers, expenseCategories] = await Promise.all([
+  const [items, locations, customers, suppliers, discountPolicies, expenseCategories] = await Promise.all([
     // Saving an item and moving any of its lots both touch its stock row.
     changed(
       'items',
@@ -52,12 +52,15 @@ export const listChanges: UseCase<'offline/changes'> = async (ctx, input) => {
     ),
     changed(
       'locations',
-      locationsOf(ctx).select('seq'),
+      locationsOf(ctx).select(
+        sql<number>`(select count(*) from locations earlier where earlier.seq < locations.seq)`.as('seq'),
+      ),
       sql`greatest(locations.changed, warehouses.changed)`,
       sql`locations.id`,
     ),
     changed('customers', partiesOf(ctx, 'customer')),
     changed('suppliers', partiesOf(ctx, 'supplier')),
+    changed('discountPolicies', db.selectFrom('discountPolicies').selectAll()),
     changed('expenseCategories', db.selectFrom('expenseCategories').selectAll()),
   ]);
 
@@ -75,7 +78,7 @@ export const listChanges: UseCase<'offline/changes'> = async (ctx, input) => {
 
   return {
     items: items.map((item) => ({ ...item, lots: lotsByItem.get(item.id) ?? [] })),
-    ...{ locations, customers, suppliers, expenseCategories, hasMore, startsOver },
+    ...{ locations, customers, suppliers, discountPolicies, expenseCategories, hasMore, startsOver },
     cursor: writeCursor(hasMore ? { epoch, since, round: { began, after: unfinished } } : { epoch, since: began }),
   };
 };

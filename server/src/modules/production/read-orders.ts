@@ -69,7 +69,7 @@ export async function describeOrder(ctx: CompanyCtx, order: OrderRecord) {
       .where('sourceId', '=', order.id)
       .where('purpose', 'in', ['materials', 'leftovers'])
       .$narrowType<{ purpose: 'materials' | 'leftovers' }>()
-      .orderBy('at')
+      .orderBy('id')
       .execute(),
   ]);
   const materialCost = sumMoney(materials.map((material) => material.value));

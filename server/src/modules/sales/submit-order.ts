@@ -27,15 +27,15 @@ export const submitOrder: UseCase<'orders/submit'> = async (
   ctx,
   { id = newId(), customerId, policyId = null, quotedTotal = null, note = null, ...input },
 ) => {
-  const [customer, itemRows, policy] = await Promise.all([
+  const [customer, itemRows] = await Promise.all([
     activeCustomer(ctx, customerId),
     ctx.db
       .selectFrom('items')
       .select(['id', 'name', 'price', 'vatRate', 'archived'])
       .where('id', '=', anyOf(input.lines.map((line) => line.itemId)))
       .execute(),
-    policyId ? getPolicy(ctx, { id: policyId }) : undefined,
   ]);
+  const policy = policyId ? await getPolicy(ctx, { id: policyId }) : undefined;
 
   const items = indexById(itemRows);
   const wanted = input.lines.map(({ itemId, qty, unitPrice }, index) => {

@@ -1,8 +1,8 @@
 import { parseArgs } from 'node:util';
-import { dropDatabase } from '../../../server/dev/databases';
-import { createStandInServer } from '../../../server/dev/stand-in-server';
-import { migrate } from '../../../server/src/kernel/db/migrate';
-import { newTestDatabase } from '../../../server/test/support/databases';
+import { dropDatabase } from '../../dev/databases';
+import { createStandInServer } from '../../dev/stand-in-server';
+import { migrate } from '../../src/kernel/db/migrate';
+import { newTestDatabase } from '../support/databases';
 import { simulateOffline } from './offline-simulation';
 
 const { values } = parseArgs({

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { testServer } from '../../../server/test/support/test-server';
-import { simulateOffline } from '../simulation/offline-simulation';
+import { testServer } from '../support/test-server';
+import { simulateOffline } from './offline-simulation';
 
 const server = await testServer();
 

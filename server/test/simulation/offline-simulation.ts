@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { MINUTE } from '@erp/domain/core/dates';
-import { Person } from '../../../server/dev/people';
-import { Random } from '../../../server/dev/random';
-import { Phone } from '../support/phone';
+import { Person } from '../../dev/people';
+import { Random } from '../../dev/random';
+import { Phone } from '../../../app/test/support/phone';
 
 const cut = () => new TypeError('Network request failed');
 
