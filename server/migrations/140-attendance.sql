@@ -28,6 +28,7 @@ create table shifts (
   check (state <> 'closed' or ended_at is not null)
 );
 create unique index shifts_one_open on shifts (company_id, user_id) where state = 'open';
+create index shifts_by_date on shifts (company_id, date);
 create index shifts_by_user on shifts (company_id, user_id, date);
 
 -- One row for each punch. Corrections change its shift, and leave it as it was made.

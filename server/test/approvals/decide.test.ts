@@ -1,6 +1,8 @@
 import { HOUR } from '@erp/domain/core/dates';
 import { expect, test } from 'vitest';
 import { drawnPhoto } from '../../dev/pictures';
+import { inSession, memberCtx } from '../../src/kernel/scopes';
+import { submitForApproval } from '../../src/modules/approvals/submit';
 import { openLive } from '../support/live-client';
 import { race, refusal, testServer } from '../support/test-server';
 
@@ -194,4 +196,13 @@ test('a request that still waits after 24 hours is announced once more', async (
     expect(await inbox(admin)).toHaveLength(count);
   }
   expect((await inbox(admin))[0]).toMatchObject({ refId: id, title: expect.stringContaining('Still waiting') });
+});
+
+test('a record cannot be submitted under the id of another kind of record', async () => {
+  const { admin, hire } = await server.company();
+  const { refId } = await approve(admin, await ask(await hire('employee'), leave));
+  const submitting = inSession(server.services, { sessionId: admin.sessionId, language: 'en' }, 'write', (session) =>
+    submitForApproval(memberCtx(session), { subject: 'budget', refId, title: 'Rent', amount: 1 }),
+  );
+  await expect(submitting).rejects.toThrow('Another record has this id');
 });

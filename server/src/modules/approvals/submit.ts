@@ -1,10 +1,16 @@
 import { typeOfSubject, type Subject } from '@erp/domain/approvals/entities';
 import { DAY, later } from '@erp/domain/core/dates';
-import { inEachLanguage, translate, type Text } from '@erp/domain/core/text';
+import { refused } from '@erp/domain/core/refusal';
+import { inEachLanguage, msg, translate, type Text } from '@erp/domain/core/text';
 import type { Ctx } from '../../kernel/context';
 import { insertRows, newId } from '../../kernel/db/rows';
 import { enqueue, type Job } from '../../kernel/jobs';
 import { askApprovers } from './notices';
+
+const idTaken = msg(
+  'Một bản ghi khác đã có id này. Hãy dùng id khác.',
+  'Another record has this id. Use a different one.',
+);
 
 export interface Submission {
   subject: Subject;
@@ -38,10 +44,18 @@ export async function submitForApproval(
     status: 'pending' as const,
     createdAt: ctx.now,
   };
-  await Promise.all([
+  const [namesake] = await Promise.all([
+    ctx.db
+      .selectFrom('approvals')
+      .select('id')
+      .where('refId', '=', refId)
+      .where('type', '<>', approval.type)
+      .executeTakeFirst(),
     insertRows(ctx.db, 'approvals', [approval]),
     enqueue(ctx, remindApprovers, { payload: { id }, runAt: later(ctx.now, DAY) }),
   ]);
+  // Callers may choose a record's id, and taking another record's would open that one's history and files to them.
+  if (namesake) throw refused('duplicate', idTaken, { field: 'id' });
   await askApprovers(ctx, id);
   return id;
 }

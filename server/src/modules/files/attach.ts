@@ -29,15 +29,15 @@ export async function attachFiles(
   const ids = unique(fileIds);
   const files = await ctx.db
     .selectFrom('files')
-    .select(['id', 'ownerId', 'refId', 'isPhoto'])
-    .where((eb) => eb('id', '=', anyOf(ids)).or('refId', '=', record.refId))
+    .select(['id', 'ownerId', 'refType', 'refId', 'isPhoto'])
+    .where((eb) => eb('id', '=', anyOf(ids)).or(eb.and(record)))
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
 
   for (const id of ids) {
     const file = files.find((each) => each.id === id);
-    if (file?.refId === record.refId) continue;
+    if (file?.refId === record.refId && file.refType === record.refType) continue;
     if (file?.ownerId !== ctx.user.id) throw new Refusal(404, 'not_found', m.missing, { field });
     if (file.refId) throw fileUsed(field);
     if (photosOnly && !file.isPhoto) throw refused('not_an_image', notAPhoto, { field });
