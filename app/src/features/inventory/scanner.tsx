@@ -1,5 +1,4 @@
 import { msg } from '@erp/domain/core/text';
-import { steadyReader } from '@erp/domain/inventory/steady-reader';
 import Camera from 'lucide-react-native/icons/camera';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
@@ -12,6 +11,7 @@ import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/button';
 import { radius, space, themed } from '../../ui/theme';
 import { CodeBox } from './code-box';
+import { useSteadyReader } from './use-steady-reader';
 
 const m = {
   why: msg(
@@ -64,7 +64,7 @@ export function Scanner({ onScan, isCompact = false, takesKeys = !isCompact }: P
   const styles = useStyles();
   const { camera, ScannerView, signal } = useDevice();
   const isInView = use(InViewContext);
-  const [isNewScan] = useState(steadyReader);
+  const isNewScan = useSteadyReader();
   const [torch, setTorch] = useState(false);
   const [hasCamera, setHasCamera] = useState(true);
 
@@ -80,7 +80,7 @@ export function Scanner({ onScan, isCompact = false, takesKeys = !isCompact }: P
                 {isInView && (
                   <ScannerView
                     torch={torch}
-                    onRead={(code) => isNewScan(code, Date.now()) && scan(code)}
+                    onRead={(code) => isNewScan(code) && scan(code)}
                     onUnavailable={() => setHasCamera(false)}
                   />
                 )}
