@@ -73,6 +73,7 @@ export interface TypingProps extends Pick<
   | 'maxLength'
   | 'onKeyPress'
   | 'blurOnSubmit'
+  | 'selectTextOnFocus'
 > {
   placeholder?: Label;
   /** Enter was pressed. */
