@@ -43,6 +43,8 @@ export default [
       await app.see('This needs the person’s consent');
       for (const label of ['The person has read this and agrees', 'Save face']) await app.tap(label);
       await app.see('Consent was recorded');
+      for (const label of ['Try a match', 'Take and compare']) await app.tap(label);
+      await app.see('Match score 0.70');
 
       await app.restart();
       for (const label of ['Not clocked in', 'Clock In', 'Take photo']) await app.tap(label);

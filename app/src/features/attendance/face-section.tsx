@@ -12,6 +12,7 @@ import { Group } from '../../ui/group';
 import { Columns, Inline } from '../../ui/layout';
 import { usePrompts } from '../../ui/prompts';
 import { Txt } from '../../ui/txt';
+import { FaceTrial } from './face-trial';
 import { attendanceRoutes } from './routes';
 
 const m = {
@@ -52,6 +53,7 @@ export default function FaceSection({ id }: { id: string }) {
         )) ?? <Txt color="quiet">{faceNotEnrolled}</Txt>}
       </Inline>
       <Columns least={180}>
+        {enrolment && <FaceTrial userId={userId} />}
         {!!id && (
           <Button
             icon={ScanFace}

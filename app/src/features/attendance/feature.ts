@@ -38,6 +38,7 @@ export const attendanceFeature: Feature = {
     { group: 'admin', label: words.sites, icon: MapPin, to: routes.sites() },
   ],
   slots: [
+    inSlot('homeActions', 80, 'member', () => import('./clock-action')),
     inSlot('homeFigures', 80, 'member', () => import('./home-tiles')),
     inSlot('user', 10, worksIn('admin'), () => import('./face-section')),
     inSlot('profile', 20, 'member', () => import('./face-section')),

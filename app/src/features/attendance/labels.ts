@@ -2,8 +2,9 @@ import { resultLabels, type PunchResult } from '@erp/domain/attendance/punches';
 import { shiftStateLabels, type Shift } from '@erp/domain/attendance/shifts';
 import { weekdayLabels } from '@erp/domain/calendar/work-calendar';
 import { weekday } from '@erp/domain/core/dates';
-import { dateText } from '@erp/domain/core/format';
+import { dateText, numberText } from '@erp/domain/core/format';
 import { msg } from '@erp/domain/core/text';
+import Big from 'big.js';
 import { match } from 'ts-pattern';
 import { useFormat } from '../../kit/use-format';
 import type { Status } from '../../ui/badge';
@@ -15,6 +16,9 @@ const day = msg('{weekday}, {date}', '{weekday} {date}');
 const resultTones = { accepted: 'good', review: 'warning', rejected: 'bad' } as const;
 
 export const dayText = (date: string) => day({ weekday: weekdayLabels[weekday(date)] ?? '', date: dateText(date) });
+
+/** Rounded down, so that a score under a band's edge never reads as on it. */
+export const scoreText = (score: number) => numberText(Big(score).round(2, Big.roundDown), 2);
 
 export const resultStatus = (result: PunchResult): Status => ({
   tone: resultTones[result],

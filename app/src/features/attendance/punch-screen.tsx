@@ -2,7 +2,6 @@ import { punchFields, punchKindLabels, punchLabel, type Punch } from '@erp/domai
 import { methodLabels, siteFields } from '@erp/domain/attendance/sites';
 import { numberText } from '@erp/domain/core/format';
 import { msg } from '@erp/domain/core/text';
-import Big from 'big.js';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useRead } from '../../data/use-read';
@@ -21,7 +20,7 @@ import { joined, words } from '../../ui/language';
 import { Columns, Stack } from '../../ui/layout';
 import { Fact, Row } from '../../ui/row';
 import { Txt } from '../../ui/txt';
-import { metres, resultStatus } from './labels';
+import { metres, resultStatus, scoreText } from './labels';
 import { attendanceRoutes as routes } from './routes';
 
 const m = {
@@ -69,7 +68,7 @@ function Evidence({ punch }: { punch: Punch }) {
     <Group>
       <Row title={punch.message ?? punchKindLabels[punch.kind]} status={resultStatus(punch.result)} />
       <Fact label={siteFields.method.label} value={doubt === 'forgotten' ? null : methodLabels[punch.method]} />
-      <Fact label={m.score} value={score === null ? null : numberText(Big(score).round(2, Big.roundDown), 2)} />
+      <Fact label={m.score} value={score === null ? null : scoreText(score)} />
       <Fact label={m.distance} value={inMetres(punch.distanceM ?? null)} />
       <Fact label={m.accuracy} value={inMetres(punch.accuracyM)} />
       <Fact label={m.position} value={[lat, lng].flatMap((degrees) => degrees?.toFixed(5) ?? []).join(', ')} />
