@@ -29,7 +29,14 @@ async function loadMonth(ctx: Ctx, userIds: string[], { from, to }: Period) {
     byUser(
       ctx.db
         .selectFrom('shifts')
-        .select(['userId', 'date', 'state', 'minutes', 'nightMinutes', hasPunchInReview.as('inReview')])
+        .select([
+          'userId',
+          sql<[day: number, minutes: number][] | null>`json_agg(array[date - ${from}::date, minutes])
+            filter (where state = 'closed')`.as('finished'),
+          sql<number>`sum(night_minutes)`.as('nightMinutes'),
+          sql<number>`count(*) filter (where ${hasPunchInReview})`.as('inReview'),
+        ])
+        .groupBy('userId')
         .where('userId', '=', anyOf(userIds))
         .where((eb) => eb.between('date', from, to)),
     ),
@@ -54,14 +61,10 @@ async function loadMonth(ctx: Ctx, userIds: string[], { from, to }: Period) {
   ]);
 
   return (userId: string): Pick<TimesheetRow, 'totals' | 'dailyMinutes'> => {
-    const own = worked.get(userId) ?? [];
-    const byDay = groupBy(
-      own.filter((shift) => shift.state === 'closed'),
-      (shift) => daysBetween(from, shift.date),
-    );
-    const dailyMinutes = Array.from({ length: daysBetween(from, to) + 1 }, (_, day) =>
-      sum((byDay.get(day) ?? []).map((shift) => shift.minutes)),
-    );
+    const [own] = worked.get(userId) ?? [];
+    const finished = own?.finished ?? [];
+    const dailyMinutes = new Array<number>(daysBetween(from, to) + 1).fill(0);
+    for (const [day, minutes] of finished) dailyMinutes[day] = (dailyMinutes[day] ?? 0) + minutes;
     const byKind = groupBy(overtime.get(userId) ?? [], (request) => dayKindOf(calendar, request.from));
     const overtimeOn = (kind: DayKind) => decimal(sumDecimals((byKind.get(kind) ?? []).map(({ hours }) => hours ?? 0)));
     const leaveOf = (type: LeaveType) =>
@@ -69,9 +72,9 @@ async function loadMonth(ctx: Ctx, userIds: string[], { from, to }: Period) {
     return {
       dailyMinutes,
       totals: {
-        days: String(byDay.size),
+        days: String(new Set(finished.map(([day]) => day)).size),
         hours: hoursOf(sum(dailyMinutes)),
-        nightHours: hoursOf(sum(own.map((shift) => shift.nightMinutes))),
+        nightHours: hoursOf(own?.nightMinutes ?? 0),
         workingOvertime: overtimeOn('working'),
         restOvertime: overtimeOn('rest'),
         holidayOvertime: overtimeOn('holiday'),
@@ -79,7 +82,7 @@ async function loadMonth(ctx: Ctx, userIds: string[], { from, to }: Period) {
         sickLeave: leaveOf('sick'),
         unpaidLeave: leaveOf('unpaid'),
         otherLeave: leaveOf('other'),
-        inReview: String(own.filter((shift) => shift.inReview).length),
+        inReview: String(own?.inReview ?? 0),
       },
     };
   };
