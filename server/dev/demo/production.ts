@@ -89,7 +89,6 @@ async function beginToday(demo: Demo) {
   ];
   for (const { line, sku, qty, good, scrap, dueIn } of inHand) {
     const order = await plan(demo, sku, qty, { lineId: lineIds.get(line), dueDate: addDays(demo.date, dueIn) });
-    await setStatus(demo, line, 'idle');
     await setStatus(demo, line, 'running');
     await issueMaterials(demo, order);
     await record(demo, sku, order, good, scrap);

@@ -33,7 +33,7 @@ export function TypedLot({ form, type, item: { tracking } }: LineProps) {
   return (
     <>
       {tracking !== 'none' && (
-        <Columns>
+        <Columns least={180}>
           {tracking === 'serial' && <TextField {...typing} name="serialNo" label={stockWords.serialNo} />}
           {tracking === 'lot' && <TextField {...typing} name="lotNo" label={stockWords.lotNo} />}
           {takesExpiry && <DateField form={form} name="expiry" label={stockWords.expiry} />}

@@ -54,6 +54,7 @@ export function QuantityField({ form, type, item, scannedPack }: LineProps & { s
         unit={units[index]?.name}
         scale={Number(size)}
         hint={index > 0 && value ? m.makes({ quantity: quantityText(value, item.unit) }) : undefined}
+        selectTextOnFocus
         autoFocus={item.tracking !== 'serial'}
         onSubmit={() => LOOKS_LIKE_BARCODE.test(form.getValues(name)) || form.submit()}
       />

@@ -26,7 +26,7 @@ export function useCardColumns(unit: string, { showsValues = true } = {}): Colum
   const isRoomy = useLayout().hasTables && !isInPane;
   const balance = (line: CardLine) => format.quantity(line.onHandAfter, unit);
   return [
-    { as: 'title', label: voucherLabel, value: (line) => joined(purposeText(line), line.number) },
+    { as: 'title', label: voucherLabel, value: (line) => joined(line.number, purposeText(line)) },
     { as: 'detail', label: words.date, value: (line) => format.date(line.date) },
     {
       as: 'detail',
