@@ -14,9 +14,9 @@ const runningCosts = [
   { code: 'NCC-VANTAI', name: 'Vận tải Tây Nguyên Xanh', category: 'transport', least: 110, most: 175 },
 ];
 
-async function enterBill({ staff, date, daysAgo }: Demo, net: number, bill: Input<'invoices/submit'>) {
+async function enterBill({ staff, random, date, daysAgo }: Demo, net: number, bill: Input<'invoices/submit'>) {
   const vat = percentOf(net, 10);
-  const paper = { series: `C${date.slice(2, 4)}TAA`, number: date.slice(5).replace('-', '').padStart(7, '0') };
+  const paper = { series: `C${date.slice(2, 4)}TAA`, number: String(2000 - daysAgo * 10 + random.between(0, 9)) };
   const { approvalId } = await staff.accountant.call('invoices/submit', {
     kind: 'payable',
     ...paper,
