@@ -21,14 +21,16 @@ export async function supervise(count: number, log: Logger): Promise<string> {
       });
     });
 
-  for (const signal of ['SIGTERM', 'SIGINT'] as const) {
-    process.on(signal, () => {
-      phase = 'stopping';
-      for (const worker of Object.values(cluster.workers ?? {})) worker?.process.kill(signal);
-    });
+  function stop() {
+    phase = 'stopping';
+    for (const worker of Object.values(cluster.workers ?? {})) worker?.process.kill();
   }
+  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, stop);
 
-  const [address = ''] = await Promise.all(Array.from({ length: count }, start));
+  // All get to finish starting first, so that one failure is reported once and not by each in its own way.
+  const starts = Array.from({ length: count }, start);
+  if ((await Promise.allSettled(starts)).some(({ status }) => status === 'rejected')) stop();
   if (phase === 'starting') phase = 'running';
+  const [address = ''] = await Promise.all(starts);
   return address;
 }
