@@ -33,8 +33,9 @@ export function resend({ name, input, upload, person }, as = person) {
 /**
  * Takes a new company through every operation of the contract with valid input, and answers with each call made.
  * `vary(field, usual, other)` plants a hideable field's value: `other` when the field is among `changed`.
+ * Given an `administrator`, it tours their company instead.
  */
-export async function takeTour(server, changed = []) {
+export async function takeTour(server, changed = [], administrator = undefined) {
   const steps = [];
   const planted = [];
 
@@ -57,10 +58,8 @@ export async function takeTour(server, changed = []) {
   }
 
   const newEmail = () => `${randomUUID()}@test.example`;
-  const founder = await Person.signIn(server, newEmail());
-  const admin = recording(
-    await founder.found({ name: 'Ban Mai', warehouseName: 'Kho Ban Mai', fullName: 'Tuấn Ban Mai' }),
-  );
+  const founding = { name: 'Ban Mai', warehouseName: 'Kho Ban Mai', fullName: 'Tuấn Ban Mai' };
+  const admin = recording(administrator ?? (await (await Person.signIn(server, newEmail())).found(founding)));
   const { company } = await admin.call('me/get');
   const today = dateIn(company.createdAt, company.timeZone);
 
