@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import { logMonitor } from './adapters/log-monitor';
 import { productionPorts } from './adapters/production-ports';
 import { createServer, type ServerOptions, DRAIN_MS } from './src/create-server';
+import { keepStatisticsFresh } from './src/kernel/db/statistics';
 import { addSecurityHeaders, requireHttps } from './src/kernel/http/security';
 import { addWebApp } from './src/kernel/http/web-app';
 import { isLoopback, type ProductionSettings } from './src/settings';
@@ -41,12 +42,14 @@ export async function serve(settings: ProductionSettings, log: Logger): Promise<
   await addWebApp(server.http, fileURLToPath(new URL('dist', import.meta.resolve('@erp/app/package.json'))));
   const address = await server.http.listen({ host: settings.HOST, port: settings.PORT });
   server.jobs.start();
+  const stopAnalysing = keepStatisticsFresh(server.services);
 
   let isStopping = false;
   async function stop(exitCode: number) {
     if (isStopping) return;
     isStopping = true;
     setTimeout(() => process.exit(1), SHUTDOWN_MS).unref();
+    stopAnalysing();
     await server.close();
     await sentry?.flush();
     process.exit(exitCode);

@@ -6,9 +6,11 @@ import { newId } from './db/rows';
 const CHANNEL = 'erp_changes';
 const BATCH_MS = 15;
 const RECONNECT_MS = 500;
+/** A NOTIFY holds 8,000 bytes. */
+const TOPICS_A_NOTICE = 100;
 
-/** Tells every server process which tables of a company have changed. `gap` means that changes may have been missed. */
-export class Changes extends EventEmitter<{ change: [companyId: string, tables: string[]]; gap: [] }> {
+/** Tells every server process what has changed in a company, as a `Footprint`'s topics. `gap` means that changes may have been missed. */
+export class Changes extends EventEmitter<{ change: [companyId: string, topics: string[]]; gap: [] }> {
   private readonly origin = newId();
   private pending = new Map<string, Set<string>>();
   private listener?: pg.Client;
@@ -22,14 +24,18 @@ export class Changes extends EventEmitter<{ change: [companyId: string, tables: 
   }
 
   /** Called after the commit, and batched: a NOTIFY inside a transaction makes all commits queue on one lock. */
-  announce(companyId: string, tables: string[]): void {
-    if (!tables.length) return;
+  announce(companyId: string, topics: string[]): void {
+    if (!topics.length) return;
     if (!this.pending.size) setTimeout(() => void this.flush(), BATCH_MS).unref();
-    this.pending.set(companyId, new Set([...(this.pending.get(companyId) ?? []), ...tables]));
+    const pending = this.pending.get(companyId) ?? new Set();
+    for (const topic of topics) pending.add(topic);
+    this.pending.set(companyId, pending);
   }
 
   private async flush() {
-    const changes = [...this.pending].map(([companyId, tables]) => [companyId, [...tables]] as [string, string[]]);
+    const changes: [companyId: string, topics: string[]][] = [];
+    for (const [companyId, [...topics]] of this.pending)
+      while (topics.length) changes.push([companyId, topics.splice(0, TOPICS_A_NOTICE)]);
     this.pending = new Map();
     if (!changes.length) return;
     for (const change of changes) this.emit('change', ...change);
@@ -46,8 +52,8 @@ export class Changes extends EventEmitter<{ change: [companyId: string, tables: 
     if (this.isClosed) return;
     const listener = (this.listener = new pg.Client(connectionTo(this.databaseUrl)));
     listener.on('notification', ({ payload = '[]' }) => {
-      const [origin, companyId, tables] = JSON.parse(payload) as [string, string, string[]];
-      if (origin !== this.origin) this.emit('change', companyId, tables);
+      const [origin, companyId, topics] = JSON.parse(payload) as [string, string, string[]];
+      if (origin !== this.origin) this.emit('change', companyId, topics);
     });
     listener.on('error', () => void listener.end());
     listener.once('end', () => setTimeout(() => void this.listen().catch(() => {}), RECONNECT_MS).unref());

@@ -67,12 +67,8 @@ function rowOf(ctx: Ctx, command: SentCommand, outcome: Outcome) {
 }
 
 /** The last write of a command's transaction. On a repeat the unique `clientId` fails it, and with it the repeat's work. */
-export async function logCommand(ctx: Ctx, command: SentCommand, result: unknown): Promise<void> {
-  await ctx.db
-    .insertInto('commands')
-    .values(rowOf(ctx, command, { result: withoutSecrets(command.name, 'output', result) }))
-    .execute();
-}
+export const logCommand = (ctx: Ctx, command: SentCommand, result: unknown) =>
+  ctx.db.insertInto('commands').values(rowOf(ctx, command, { result: withoutSecrets(command.name, 'output', result) }));
 
 /** After a try has failed: the outcome that its `clientId` already has, or else this refusal, which is then kept. */
 export async function firstOutcome(

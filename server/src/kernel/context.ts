@@ -43,6 +43,10 @@ export interface CompanyCtx {
   today: string;
   /** Tells a live query of a table that its SQL does not name, such as the source of totals that a trigger keeps. */
   dependsOn(table: TableName): void;
+  /** Tells a live query that, in these tables, only the rows about these records can change its answer. */
+  dependsOnlyOn(tables: readonly TableName[], ids: readonly string[]): void;
+  /** For writing rows that are all about these records, so that live queries of other records sit it out. */
+  dbAbout(ids: readonly string[]): Db;
 }
 
 /** The first argument of every use case. */

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { accessTo, type Field, type FieldRule } from '@erp/domain/core/fields';
+import { accessTo, type Field, type FieldRule, type Tag } from '@erp/domain/core/fields';
 import { Refusal } from '@erp/domain/core/refusal';
 import { project } from '@erp/domain/core/schema-walk';
 import { msg } from '@erp/domain/core/text';
@@ -14,8 +14,16 @@ const m = {
 const protectedField = (message: typeof m.hidden, field: Field, key: string) =>
   new Refusal(403, 'protected_field', message({ field: field.label }), { field: key });
 
-export const withoutHidden = <Value>(schema: z.ZodType, value: Value, rules: readonly FieldRule[]): Value =>
-  project(schema, value, (tag) => tag.fields.every((field) => accessTo(rules, field) !== 'hidden'));
+export function withoutHidden<Value>(schema: z.ZodType, value: Value, rules: readonly FieldRule[]): Value {
+  // Every row of a list meets the same few tags.
+  const isShown = new Map<Tag, boolean>();
+  return project(schema, value, (tag) => {
+    let shown = isShown.get(tag);
+    if (shown === undefined)
+      isShown.set(tag, (shown = tag.fields.every((field) => accessTo(rules, field) !== 'hidden')));
+    return shown;
+  });
+}
 
 /** Refuses sorting by a hidden field, since the order would give it away. */
 export function requireSees(ctx: Ctx, field: Field): void {

@@ -8,7 +8,7 @@ import type { Keys } from './keys';
 export type UseCase<Name extends OperationName> = (ctx: Ctx, input: Input<Name>) => Promise<Output<Name>>;
 
 /** What a download is made from. It has no database: it reads only what its caller could, hidden fields removed. */
-export interface Reader extends Omit<Ctx, 'db' | 'dependsOn'> {
+export interface Reader extends Omit<Ctx, 'db' | 'dbAbout' | 'dependsOn' | 'dependsOnlyOn'> {
   ports: Ports;
   keys: Keys;
   read<Name extends QueryName>(name: Name, input: Input<Name>): Promise<Output<Name>>;
@@ -31,6 +31,8 @@ export interface Outside extends Reader {
 /** A use case with slow work, such as reading a file or matching a face, that must not hold a transaction open. */
 export interface Staged<Name extends OperationName> {
   prepare(outside: Outside, input: Input<Name>): Promise<(ctx: Ctx) => Promise<Output<Name>>>;
+  /** The plain use case for an input that needs no slow work, which spares it a second transaction. */
+  shortcut?(input: Input<Name>): UseCase<Name> | undefined;
 }
 
 export type Handler<Name extends OperationName> = Contract[Name] extends { access: 'public' }

@@ -29,14 +29,14 @@ interface State {
   companyId?: string;
   /** Known only while nothing about identity has changed since the last run. */
   roleId?: string;
-  words: Set<string>;
-  /** Tables that changed during the run in progress. */
+  topics: Set<string>;
+  /** Topics that changed during the run in progress. */
   changedMeanwhile?: Set<string>;
   digest?: string;
   dueAt: number;
 }
 
-/** A subscription is a query that runs again when a table that it read has changed. */
+/** A subscription is a query that runs again when something that it read has changed. */
 export class LiveQueries {
   private readonly states = new Set<State>();
   private stale = new Set<State>();
@@ -47,14 +47,14 @@ export class LiveQueries {
     private readonly pipeline: Pipeline,
     changes: Changes,
   ) {
-    changes.on('change', (companyId, tables) =>
-      this.markWhere((state) => (state.companyId ?? companyId) === companyId && this.isHit(state, tables)),
+    changes.on('change', (companyId, topics) =>
+      this.markWhere((state) => (state.companyId ?? companyId) === companyId && this.isHit(state, topics)),
     );
     changes.on('gap', () => this.markWhere((state) => this.isHit(state, [...IDENTITY_TABLES])));
   }
 
   subscribe(subscriber: Subscriber): () => void {
-    const state: State = { subscriber, words: new Set(), dueAt: Infinity };
+    const state: State = { subscriber, topics: new Set(), dueAt: Infinity };
     this.states.add(state);
     void this.runShared([state]);
     return () => {
@@ -69,11 +69,11 @@ export class LiveQueries {
     this.stale.clear();
   }
 
-  private isHit(state: State, tables: string[]): boolean {
-    const identityChanged = tables.some((table) => IDENTITY_TABLES.has(table));
+  private isHit(state: State, topics: string[]): boolean {
+    const identityChanged = topics.some((topic) => IDENTITY_TABLES.has(topic));
     if (identityChanged) state.roleId = undefined;
-    if (!state.changedMeanwhile) return identityChanged || tables.some((table) => state.words.has(table));
-    for (const table of tables) state.changedMeanwhile.add(table);
+    if (!state.changedMeanwhile) return identityChanged || topics.some((topic) => state.topics.has(topic));
+    for (const topic of topics) state.changedMeanwhile.add(topic);
     return false;
   }
 
@@ -119,16 +119,16 @@ export class LiveQueries {
 
   private async serve(first: State, waiting: State[]): Promise<Set<State>> {
     try {
-      const { output, member, statements = [] } = await this.pipeline.run(first.subscriber.request());
+      const { output, member, footprint } = await this.pipeline.run(first.subscriber.request());
       const json = JSON.stringify(output);
       const digest = createHash('sha1').update(json).digest('base64');
-      const words = new Set([...statements].flatMap((statement) => statement.words));
+      const topics = footprint?.read() ?? new Set();
       const served = waiting.filter((state) => state === first || (member && state.roleId === member.role.id));
       for (const state of served) {
         if (state.digest !== digest && this.states.has(state)) state.subscriber.sendData(json);
         Object.assign(state, {
           digest,
-          words,
+          topics,
           companyId: member?.company.id,
           roleId: member?.role.id,
           dueAt: Date.now() + REFRESH_MS,

@@ -7,7 +7,7 @@ import pg from 'pg';
 import * as z from 'zod';
 import { firstOutcome, logCommand, resultOf } from './command-log';
 import type { Ctx, Member, Services, SessionCtx } from './context';
-import type { Statement } from './db/statements';
+import type { Footprint } from './db/footprint';
 import { faultOf, refusalOf } from './failures';
 import { refuseProtectedWrites, withoutHidden } from './field-rules';
 import type { Handlers, Outside } from './handlers';
@@ -35,13 +35,14 @@ export interface Request {
 export interface Answer {
   output: unknown;
   member?: Member;
-  statements?: Set<Statement>;
+  footprint?: Footprint;
 }
 
 type Input = Record<string, unknown>;
 /** `Handlers` ties each name to its own types. Past that check the pipeline treats them all alike. */
 type Run = (context: unknown, input: Input) => Promise<unknown>;
-type AnyHandler = Run | { prepare(outside: Outside, input: Input): Promise<Run> };
+type AnyHandler =
+  Run | { prepare(outside: Outside, input: Input): Promise<Run>; shortcut?(input: Input): Run | undefined };
 
 /** A request on its way through, which learns whose it is. */
 interface Call extends Request {
@@ -125,8 +126,15 @@ export class Pipeline {
     }
   }
 
+  private handlerFor({ name, body }: Call): AnyHandler {
+    const handler = this.handlers[name];
+    if (typeof handler === 'function' || !handler.shortcut) return handler;
+    const input = operationOf(name).input.safeParse(body).data as Input | undefined;
+    return (input && handler.shortcut(input)) ?? handler;
+  }
+
   private async perform(call: Call): Promise<Answer> {
-    const handler = this.handlers[call.name];
+    const handler = this.handlerFor(call);
     if (typeof handler === 'function' && operationOf(call.name).kind !== 'download')
       return this.transact(call, handler);
 
@@ -141,20 +149,16 @@ export class Pipeline {
     try {
       return await inSession(this.services, call.caller, kind === 'command' ? 'write' : 'read', async (session) => {
         const { ctx, input } = await this.admit(call, session);
-        const result = withoutHidden(output, await useCase(ctx ?? session, input), []);
+        const result = await useCase(ctx ?? session, input);
         const { member, tx } = session;
         if (kind === 'command' && member) {
-          await logCommand(
-            ctx ?? memberCtx(session),
-            { name: call.name, input, bytes: call.upload?.bytes, keys: this.services.keys },
-            result,
-          );
+          const command = { name: call.name, input, bytes: call.upload?.bytes, keys: this.services.keys };
+          tx.endWith(logCommand(ctx ?? memberCtx(session), command, result));
         }
-        const rules = member?.role.fieldRules ?? [];
         return {
-          output: rules.length ? withoutHidden(output, result, rules) : result,
+          output: withoutHidden(output, result, member?.role.fieldRules ?? []),
           member,
-          statements: tx.statements,
+          footprint: tx.footprint,
         };
       });
     } catch (error) {
@@ -188,7 +192,7 @@ export class Pipeline {
     }
   }
 
-  private outside(call: Call, { db: _db, dependsOn: _dependsOn, ...person }: Ctx): Outside {
+  private outside(call: Call, { db, dbAbout, dependsOn, dependsOnlyOn, ...person }: Ctx): Outside {
     const { ports, keys } = this.services;
     return {
       ...person,

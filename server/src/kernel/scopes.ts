@@ -4,16 +4,20 @@ import { accessTo } from '@erp/domain/core/fields';
 import type { Language } from '@erp/domain/core/text';
 import type { Company } from '@erp/domain/identity/entities';
 import type { CompanyCtx, Ctx, Member, Services, SessionCtx } from './context';
-import { snakeCase } from './db/statements';
 import { inTransaction, type Mode, type Transaction } from './db/transaction';
 import { noMembership, notSignedIn } from './failures';
 
-const writtenIn = (tx: Transaction) => [...tx.statements].flatMap((statement) => statement.writes);
-
 function companyCtx(services: Services, tx: Transaction, company: Company): CompanyCtx {
   const now = services.ports.clock.now().toISOString();
-  const dependsOn = (table: string) => void tx.statements.add({ words: [snakeCase(table)], writes: [] });
-  return { db: tx.db, company, now, today: dateIn(now, company.timeZone), dependsOn };
+  return {
+    db: tx.db,
+    company,
+    now,
+    today: dateIn(now, company.timeZone),
+    dependsOn: (table) => tx.footprint.dependOn(table),
+    dependsOnlyOn: (tables, ids) => tx.footprint.narrow(tables, ids),
+    dbAbout: tx.dbAbout,
+  };
 }
 
 export function memberCtx({ services, tx, member, sessionId, language, clientId }: SessionCtx): Ctx {
@@ -52,7 +56,7 @@ export async function inSession<Result>(
     const session: SessionCtx = { tx, services, ...caller, ...(await enterSession(tx, caller.sessionId)) };
     return { session, result: await work(session) };
   });
-  if (session.member) services.changes.announce(session.member.company.id, writtenIn(session.tx));
+  if (session.member) services.changes.announce(session.member.company.id, [...session.tx.footprint.written]);
   return result;
 }
 
@@ -66,6 +70,6 @@ export async function inCompany<Result>(
     const company = await tx.value<Company>('select enter_company($1)', [companyId]);
     return { tx, result: await work(companyCtx(services, tx, company)) };
   });
-  services.changes.announce(companyId, writtenIn(tx));
+  services.changes.announce(companyId, [...tx.footprint.written]);
   return result;
 }

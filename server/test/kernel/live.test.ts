@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createStandInServer } from '../../dev/stand-in-server';
 import { openLive } from '../support/live-client';
 import { testServer } from '../support/test-server';
@@ -61,4 +61,26 @@ test('a command cannot be subscribed to, and a broken frame is refused without e
   await expect.poll(live.subscribe('customers/save', { name: 'An' })).toMatchObject({ type: 'error', status: 404 });
   await expect.poll(live.subscribe('customers/list')).toMatchObject({ data: { rows: [] } });
   expect(live.frames).toContainEqual(expect.objectContaining({ type: 'error', status: 400 }));
+});
+
+test('a move runs again only the queries that show its item, or whose rows stock chooses', async () => {
+  const { admin, addItem, receive } = await server.company();
+  const [first, second] = [await addItem({ name: 'A' }), await addItem({ name: 'B' })];
+  await receive(first, 1);
+  const live = await openLive(server.address, admin);
+  const byName = live.subscribe('items/list', { limit: 1 });
+  const byStock = live.subscribe('items/list', { limit: 1, sort: 'onHand', descending: true });
+  await receive(first, 1);
+  for (const list of [byName, byStock]) await expect.poll(list).toMatchObject({ data: { rows: [{ onHand: '2' }] } });
+  await receive(second, 5);
+  await expect.poll(byStock).toMatchObject({ data: { rows: [{ id: second.id }] } });
+
+  const run = vi.spyOn(server.pipeline, 'run');
+  onTestFinished(() => run.mockRestore());
+  await receive(second, 5);
+  await expect.poll(byStock).toMatchObject({ data: { rows: [{ onHand: '10' }] } });
+  expect(run.mock.calls.filter(([{ name, body }]) => name === 'items/list' && !body.sort)).toEqual([]);
+
+  await admin.call('items/save', { id: second.id, name: '0' });
+  await expect.poll(byName).toMatchObject({ data: { rows: [{ id: second.id, onHand: '10' }] } });
 });

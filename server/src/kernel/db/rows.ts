@@ -2,7 +2,7 @@ import type { Refusal } from '@erp/domain/core/refusal';
 import { sql, type Insertable, type RawBuilder } from 'kysely';
 import pg from 'pg';
 import { v7 } from 'uuid';
-import { snakeCase } from './statements';
+import { snakeCase } from './names';
 import type { Db, TableName, Tables } from './tables';
 
 /** Ids rise with time, so new rows land together in an index. */

@@ -1,6 +1,6 @@
 import { searchWords } from '@erp/domain/core/text';
 import { sql, type RawBuilder } from 'kysely';
-import { snakeCase } from './statements';
+import { snakeCase } from './names';
 import type { Db, TableName } from './tables';
 
 /** With more matches than this, walking the list in order finds a page of them sooner than sorting them all. */

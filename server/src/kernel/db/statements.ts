@@ -27,12 +27,3 @@ export function statementOf(text: string): Statement {
   }
   return statement;
 }
-
-const snakeNames = new Map<string, string>();
-
-/** The database's name for a table or column. */
-export function snakeCase(name: string): string {
-  let snake = snakeNames.get(name);
-  if (!snake) snakeNames.set(name, (snake = name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`)));
-  return snake;
-}

@@ -1,12 +1,13 @@
 import { Refusal } from '@erp/domain/core/refusal';
 import { msg } from '@erp/domain/core/text';
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 const useHttps = msg('Hãy dùng địa chỉ https của máy chủ.', 'Use the server’s https address.');
 
 export async function addSecurityHeaders(http: FastifyInstance, appSentryDsn?: string): Promise<void> {
-  await http.register(helmet, {
+  // Fastify's own plugin would work the policy out again for each request.
+  const setHeaders = helmet({
     strictTransportSecurity: { includeSubDomains: false },
     contentSecurityPolicy: {
       useDefaults: false,
@@ -24,6 +25,7 @@ export async function addSecurityHeaders(http: FastifyInstance, appSentryDsn?: s
       },
     },
   });
+  http.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }
 
 /** Behind a proxy, turns away whatever did not come through it over TLS. Health checks come directly. */

@@ -77,28 +77,30 @@ async function judgeFace(outside: Outside, input: Clocking): Promise<Verdict> {
   }
 }
 
+async function punch(ctx: Ctx, input: Clocking, faceVerdict?: Verdict) {
+  const { kind, method, photoId } = input;
+  const [id, userId] = [newId(), ctx.user.id];
+  await closeIfForgotten(ctx, userId);
+  const { site, running } = await admit(ctx, input);
+  const verdict = faceVerdict ?? judgeGps(site, input);
+  if (faceVerdict && photoId)
+    await attachFiles(ctx, { refType: 'attendance', refId: id }, [photoId], { field: 'photoId' });
+
+  // An "out" that waited for its turn may have read the clock before the "in" did.
+  const at = running && running.startedAt > ctx.now ? running.startedAt : ctx.now;
+  const shift = running ? { ...running, endedAt: at } : { id: newId(), userId, startedAt: at, endedAt: null };
+  const counts = resultOf(verdict.doubt) !== 'rejected';
+  if (counts) await saveShift(ctx, shift);
+  return withMessage(
+    ctx,
+    await recordPunch(ctx, { ...verdict, id, userId, kind, method, at, shiftId: counts ? shift.id : null }),
+  );
+}
+
 export const clock: Staged<'attendance/clock'> = {
+  shortcut: ({ method }) => (method === 'gps' ? punch : undefined),
   async prepare(outside, input) {
-    const { kind, method, photoId } = input;
-    const faceVerdict = method === 'face' ? await judgeFace(outside, input) : undefined;
-
-    return async (ctx) => {
-      const [id, userId] = [newId(), ctx.user.id];
-      await closeIfForgotten(ctx, userId);
-      const { site, running } = await admit(ctx, input);
-      const verdict = faceVerdict ?? judgeGps(site, input);
-      if (faceVerdict && photoId)
-        await attachFiles(ctx, { refType: 'attendance', refId: id }, [photoId], { field: 'photoId' });
-
-      // An "out" that waited for its turn may have read the clock before the "in" did.
-      const at = running && running.startedAt > ctx.now ? running.startedAt : ctx.now;
-      const shift = running ? { ...running, endedAt: at } : { id: newId(), userId, startedAt: at, endedAt: null };
-      const counts = resultOf(verdict.doubt) !== 'rejected';
-      if (counts) await saveShift(ctx, shift);
-      return withMessage(
-        ctx,
-        await recordPunch(ctx, { ...verdict, id, userId, kind, method, at, shiftId: counts ? shift.id : null }),
-      );
-    };
+    const verdict = await judgeFace(outside, input);
+    return (ctx) => punch(ctx, input, verdict);
   },
 };

@@ -38,8 +38,14 @@ export const availableSql = (ctx: CompanyCtx) =>
 
 export const itemsOf = (ctx: CompanyCtx) => stockedItemsOf(ctx).select(availableSql(ctx).as('available'));
 
-export const getItem: UseCase<'items/get'> = async (ctx, { id }) =>
-  found(await itemsOf(ctx).where('items.id', '=', id).executeTakeFirst(), itemLabel);
+/** Spares a live query the moves of every other item. */
+export const showsStockOf = (ctx: CompanyCtx, itemIds: string[]) =>
+  ctx.dependsOnlyOn(['itemStock', 'stockLots'], itemIds);
+
+export const getItem: UseCase<'items/get'> = async (ctx, { id }) => {
+  showsStockOf(ctx, [id]);
+  return found(await itemsOf(ctx).where('items.id', '=', id).executeTakeFirst(), itemLabel);
+};
 
 /** Each is the order of an index. */
 const orders = {
@@ -65,7 +71,14 @@ export const listItems: UseCase<'items/list'> = async (
     byBarcode.map((code) => code.itemId),
   );
   const items = itemsOf(ctx).where('archived', '=', sql.lit(archived)).where(matches);
-  return pageOfRows(lowStock ? items.where(sql<boolean>`low`) : items, page, { by: orders[sort], descending });
+  const shown = await pageOfRows(lowStock ? items.where(sql<boolean>`low`) : items, page, {
+    by: orders[sort],
+    descending,
+  });
+  const stockChoosesRows = lowStock || sort === 'onHand';
+  const ids = shown.rows.map((item) => item.id);
+  if (!stockChoosesRows) showsStockOf(ctx, ids);
+  return shown;
 };
 
 export const countLowStock: UseCase<'items/lowStockCount'> = (ctx) =>

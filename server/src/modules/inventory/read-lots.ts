@@ -7,7 +7,7 @@ import type { CompanyCtx } from '../../kernel/context';
 import { pageOfRows } from '../../kernel/db/page';
 import { indexedSearch } from '../../kernel/db/search';
 import type { UseCase } from '../../kernel/handlers';
-import { itemNameColumns } from './read-items';
+import { itemNameColumns, showsStockOf } from './read-items';
 
 const inStock = sql<boolean>`in_stock`;
 
@@ -25,6 +25,7 @@ export const namedLotsOf = (ctx: CompanyCtx) =>
   lotsOf(ctx).innerJoin('items', 'items.id', 'stockLots.itemId').select(itemNameColumns);
 
 export const stockByItem: UseCase<'stock/byItem'> = async (ctx, { itemId }) => {
+  showsStockOf(ctx, [itemId]);
   const [row, lots] = await Promise.all([
     ctx.db
       .selectFrom('itemStock')

@@ -168,9 +168,7 @@ export class StockBook {
     const lots = [...this.changedLots];
     this.changedItems.clear();
     this.changedLots.clear();
-    await Promise.all([
-      upsertRows(this.ctx.db, 'itemStock', stock, ['itemId']),
-      upsertRows(this.ctx.db, 'stockLots', lots),
-    ]);
+    const db = this.ctx.dbAbout(unique([...stock, ...lots].map((row) => row.itemId)));
+    await Promise.all([upsertRows(db, 'itemStock', stock, ['itemId']), upsertRows(db, 'stockLots', lots)]);
   }
 }

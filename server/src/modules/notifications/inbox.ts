@@ -1,12 +1,17 @@
+import type { Ctx } from '../../kernel/context';
 import { pageOfRows } from '../../kernel/db/page';
 import type { UseCase } from '../../kernel/handlers';
 
 /** A badge says "99+", so counting further would be wasted. */
 const MOST_COUNTED = 100;
 
+function inboxOf(ctx: Ctx) {
+  ctx.dependsOnlyOn(['notifications'], [ctx.user.id]);
+  return ctx.db.selectFrom('notifications').where('userId', '=', ctx.user.id);
+}
+
 export const listNotifications: UseCase<'notifications/list'> = async (ctx, input) => {
-  const mine = ctx.db.selectFrom('notifications').selectAll().where('userId', '=', ctx.user.id);
-  const page = await pageOfRows(mine, input, { by: ['id'], descending: true });
+  const page = await pageOfRows(inboxOf(ctx).selectAll(), input, { by: ['id'], descending: true });
   const rows = page.rows.map(({ title, body, detail, ...row }) => ({
     ...row,
     title: title[ctx.language],
@@ -16,10 +21,8 @@ export const listNotifications: UseCase<'notifications/list'> = async (ctx, inpu
 };
 
 export const countUnread: UseCase<'notifications/unread'> = async (ctx) => {
-  const unread = ctx.db
-    .selectFrom('notifications')
+  const unread = inboxOf(ctx)
     .select('id')
-    .where('userId', '=', ctx.user.id)
     .where((eb) => eb.not('read'))
     .limit(MOST_COUNTED);
   return ctx.db

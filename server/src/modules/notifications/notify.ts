@@ -43,7 +43,7 @@ export async function notify(
   if (!rows.length) return;
   await Promise.all([
     insertRows(
-      ctx.db,
+      ctx.dbAbout(userIds),
       'notifications',
       rows.map(({ urgent, ...row }) => row),
     ),
