@@ -58,3 +58,20 @@ test('Back asks before it drops what was typed', async ({ app, world, page }) =>
   await app.see('No items yet');
   await expect(page).toHaveURL(/\/items$/);
 });
+
+test('a half-built voucher is still there after the page is closed', async ({ app, world, page }) => {
+  const { admin, stock } = await world.company();
+  const { id } = await stock({}, 5);
+  await world.signIn(app, admin);
+  await app.see('Hello');
+  await page.goto('/vouchers/new/receipt');
+  await app.type('Or type the code', 'CF-1');
+  await app.tap('Find code');
+  await app.see('Receive 1 item');
+  await page.reload();
+  await app.tap('Receive 1 item');
+  await expect.poll(async () => (await admin.call('items/get', { id })).onHand).toBe('6');
+  await app.see('PN-00002');
+  await page.goto('/vouchers/new/receipt');
+  await app.see('Post voucher');
+});

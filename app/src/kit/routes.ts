@@ -1,4 +1,5 @@
 import type { Access } from '@erp/domain/core/access';
+import type { Field } from '@erp/domain/core/fields';
 import type { RecordType } from '@erp/domain/core/records';
 import type { Text } from '@erp/domain/core/text';
 import { createContext, lazy, use, type ComponentType } from 'react';
@@ -37,13 +38,21 @@ type Load<P> = () => Promise<{ default: ComponentType<P> }>;
 
 export interface ScreenEntry extends Link {
   access: Access;
+  /** Fields without which the screen has nothing to show. */
+  needs: readonly Field[];
   Component: ComponentType<Params>;
 }
 
 /** A screen's code loads when it is first opened. */
-export const screen = <P>({ link }: Route<P>, access: Access, load: Load<NoInfer<P>>): ScreenEntry => ({
+export const screen = <P>(
+  { link }: Route<P>,
+  access: Access,
+  load: Load<NoInfer<P>>,
+  needs: readonly Field[] = [],
+): ScreenEntry => ({
   ...link,
   access,
+  needs,
   Component: lazy(load) as unknown as ComponentType<Params>,
 });
 

@@ -8,7 +8,7 @@ import { words } from '../ui/language';
 import { Empty, Skeleton } from '../ui/states';
 import { useFeatures, type Link, type SlotName } from './routes';
 import { Screen } from './screen';
-import { HereContext } from './use-go';
+import { HereContext, useGo } from './use-go';
 
 const m = {
   crashed: msg('Màn hình này gặp lỗi', 'This screen ran into a problem'),
@@ -41,7 +41,7 @@ const untitled = (content: ReactNode) => <Screen title="">{content}</Screen>;
 
 /** The screen that a link names, whether it fills the window or a pane. */
 export function ScreenAt({ link, closePane }: { link: Link; closePane?: () => void }) {
-  const { may } = useMember();
+  const { mayOpen } = useGo();
   const entry = useFeatures().screens.find((each) => each.name === link.name);
   const here = useMemo(() => ({ link, closePane }), [link, closePane]);
   return (
@@ -60,7 +60,7 @@ export function ScreenAt({ link, closePane }: { link: Link; closePane?: () => vo
         }
       >
         <Suspense fallback={untitled(<Skeleton />)}>
-          {entry && may(entry.access) ? (
+          {entry && mayOpen(link) ? (
             <entry.Component {...link.params} />
           ) : (
             untitled(<Empty icon={Lock} tone="quiet" title={m.closed} detail={m.ask} />)

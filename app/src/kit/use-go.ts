@@ -13,11 +13,12 @@ export const HereContext = createContext<{ link: Link; closePane?: () => void } 
 export function useGo() {
   const navigation = useNavigation();
   const { screens, menu, records } = useFeatures();
-  const { may } = useMember();
+  const { may, sees } = useMember();
   const closePane = use(HereContext)?.closePane;
 
   const isTab = (link: Link) => menu.some((entry) => entry.group === 'tabs' && entry.to.name === link.name);
-  const mayOpen = (link: Link) => screens.some((entry) => entry.name === link.name && may(entry.access));
+  const mayOpen = (link: Link) =>
+    screens.some((entry) => entry.name === link.name && may(entry.access) && entry.needs.every(sees));
 
   const push = (link: Link) =>
     navigation.dispatch(

@@ -72,12 +72,17 @@ export function Sidebar({ trail }: { trail: string[] }) {
   const go = useGo();
   const insets = useSafeAreaInsets();
   const { user, role, company } = useMember();
-  const { menu } = useFeatures();
+  const { menu, screens } = useFeatures();
   const groups = useMenu();
   const [toggled, setToggled] = useState<Record<string, boolean>>({});
 
   const tabs = menu.filter((entry) => entry.group === 'tabs' && entry.to.name !== homeRoutes.more.link.name);
-  const current = trail.find((name) => menu.some((entry) => entry.to.name === name));
+  // A record belongs to the list whose address its own begins with.
+  const entryFor = (name: string) => {
+    const path = screens.find((entry) => entry.name === name)?.path;
+    return menu.find(({ to }) => to.name === name) ?? menu.find(({ to }) => path?.startsWith(`${to.path}/`));
+  };
+  const current = trail.map(entryFor).find(Boolean)?.to.name;
   const fits = groups.flatMap((group) => group.entries).length <= MOST_UNFOLDED;
   const show = (entry: MenuEntry) => (
     <Entry

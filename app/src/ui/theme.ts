@@ -63,6 +63,7 @@ export const fontFamily = 'Be Vietnam Pro';
 export const typography = {
   lead: { fontSize: 28, lineHeight: 38, fontWeight: '600', letterSpacing: -0.5 },
   title: { fontSize: 20, lineHeight: 28, fontWeight: '600', letterSpacing: -0.3 },
+  figure: { fontSize: 17, lineHeight: 24, fontWeight: '600', letterSpacing: -0.3 },
   strong: { fontSize: 16, lineHeight: 24, fontWeight: '600' },
   body: { fontSize: 16, lineHeight: 24, fontWeight: '400' },
   label: { fontSize: 14, lineHeight: 20, fontWeight: '500' },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { useT, type Label } from './language';
 import { Inline } from './layout';
@@ -19,9 +19,8 @@ const useStyles = themed((colors) => ({
   },
 }));
 
-/** A figure of this many characters no longer fits half a phone at title size. */
-const LONG_FIGURE = 12;
-const VERY_LONG_FIGURE = 16;
+/** A figure of this many characters no longer fits half a phone. */
+const LONG_FIGURE = 16;
 
 export const Tiles = ({ children }: { children: ReactNode }) => <View style={useStyles().tiles}>{children}</View>;
 
@@ -38,21 +37,28 @@ interface Props extends Press {
 export function Tile({ label, figure = '–', detail, icon, tone, ...press }: Props) {
   const styles = useStyles();
   const { hasSidebar } = useLayout();
+  // Larger text gets fewer tiles to a row, down to one.
+  const fontScale = Math.min(useWindowDimensions().fontScale, 1.2);
   const { length } = useT()(figure);
   const Box = press.onPress ? Touchable : View;
   return (
-    <Box {...press} style={[styles.tile, { flexBasis: length >= VERY_LONG_FIGURE ? 260 : hasSidebar ? 200 : 150 }]}>
+    <Box
+      {...press}
+      style={[
+        styles.tile,
+        {
+          flexBasis: hasSidebar ? '22%' : '40%',
+          minWidth: (length >= LONG_FIGURE ? 240 : hasSidebar ? 200 : 150) * fontScale,
+        },
+      ]}
+    >
       <Inline>
         {icon && <Icon glyph={icon} color={tone ?? 'accent'} size={18} />}
         <Txt kind="label" color="quiet">
           {label}
         </Txt>
       </Inline>
-      <Txt
-        kind={length >= LONG_FIGURE && length < VERY_LONG_FIGURE && !hasSidebar ? 'strong' : 'title'}
-        color={tone}
-        style={{ lineHeight: space(7) }}
-      >
+      <Txt kind={hasSidebar ? 'title' : 'figure'} color={tone} style={{ lineHeight: space(7) }}>
         {figure}
       </Txt>
       {detail !== undefined && (

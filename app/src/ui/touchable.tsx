@@ -37,7 +37,8 @@ export function Touchable({ style, fades, onPress, href, ...props }: Props) {
       onPress={press}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         style,
-        (pressed || hovered) && (fades ? { opacity: pressed ? 0.7 : 0.92 } : { backgroundColor: fill }),
+        (pressed || hovered) &&
+          (fades ? (pressed ? { opacity: 0.7 } : { filter: 'brightness(0.97)' }) : { backgroundColor: fill }),
       ]}
     />
   );

@@ -1,4 +1,5 @@
 import { contract } from '@erp/domain/contract';
+import { fieldsBehind } from '@erp/domain/ledger/figures';
 import { manages, worksIn } from '@erp/domain/core/access';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -22,7 +23,7 @@ export const salesFeature: Feature = {
     screen(routes.takeBack, manages('sales'), () => import('./shipments/return-screen')),
     screen(routes.shipments, manages('sales'), () => import('./shipments/shipments-screen')),
     screen(routes.shipment, readsOrders, () => import('./shipments/shipment-screen')),
-    screen(routes.report, manages('sales'), () => import('./shipments/sales-report-screen')),
+    screen(routes.report, manages('sales'), () => import('./shipments/sales-report-screen'), fieldsBehind.revenue),
     screen(routes.policies, contract['discountPolicies/list'].access, () => import('./policies/policies-screen')),
     screen(routes.newPolicy, setsPolicies, () => import('./policies/policy-form-screen')),
     screen(routes.policy, setsPolicies, () => import('./policies/policy-form-screen')),

@@ -27,7 +27,10 @@ export default function ItemsScreen({ view = 'all' }: PropsOf<typeof routes.item
   return (
     <ListScreen
       name="items/list"
-      input={{ lowStock: view === 'low' || undefined, archived: view === 'archived' || undefined }}
+      input={{
+        lowStock: (view === 'low' && sees(fields.minStock)) || undefined,
+        archived: view === 'archived' || undefined,
+      }}
       title={stockWords.items}
       tools={[{ label: stockWords.scan, icon: ScanBarcode, ...go.to(routes.scan()) }]}
       action={mayCall('items/save') && { label: stockWords.addItem, icon: Plus, ...go.to(routes.newItem()) }}

@@ -4,6 +4,7 @@ import { MAX_COUNT_AGE, moveType } from '@erp/domain/inventory/stock';
 import type { VoucherInput } from '@erp/domain/inventory/vouchers';
 import type { PropsOf } from '../../../kit/routes';
 import { useCommandForm, type Form } from '../../../kit/use-command-form';
+import { useSurvivingInput } from '../../../kit/use-surviving-input';
 import { useGo } from '../../../kit/use-go';
 import { itemCount } from '../labels';
 import { HeaderFields, startingHeaders } from '../moves/header-fields';
@@ -44,6 +45,7 @@ export default function NewVoucherScreen({ supplierId, ...params }: PropsOf<type
     summary: ({ lines }) => describe(lines),
     onDone: ({ result }) => go.replace(result ? routes.voucher({ id: result.id }) : routes.vouchers()),
   });
+  useSurvivingInput(form, `voucher ${type}`);
   const builder = useLineBuilder({
     type,
     getLines: () => form.getValues('lines'),
