@@ -169,29 +169,22 @@ create table open_purchases (
 );
 create index open_purchases_by_date on open_purchases (company_id, date, voucher_id);
 
-create function open_purchases_of_vouchers() returns trigger language plpgsql as $$
+create function open_purchase_of_voucher() returns trigger language plpgsql as $$
+declare
+  receipt_id uuid := case when new.purpose = 'purchase' then coalesce(new.reverses_id, new.id) else new.source_id end;
 begin
-  if exists (select from added where purpose in ('purchase', 'supplierReturn')) then
-    insert into open_purchases
-    select distinct receipt.company_id, receipt.id, receipt.party_id, receipt.date
-    from added, lateral (
-      select * from stock_vouchers
-      where company_id = added.company_id and id = case
-        when added.purpose = 'purchase' then coalesce(added.reverses_id, added.id)
-        when added.reverses_id is null then added.source_id
-        else (select source_id from stock_vouchers where company_id = added.company_id and id = added.reverses_id)
-      end
-      limit 1
-    ) receipt
-    where added.purpose in ('purchase', 'supplierReturn')
-    -- Updating takes the row's lock, so a bill that is clearing it waits and then sees this return.
-    on conflict (company_id, voucher_id) do update set date = excluded.date;
+  if new.purpose = 'supplierReturn' and new.reverses_id is not null then
+    select source_id into receipt_id from stock_vouchers where company_id = new.company_id and id = new.reverses_id;
   end if;
+  insert into open_purchases
+  select company_id, id, party_id, date from stock_vouchers where company_id = new.company_id and id = receipt_id
+  -- Updating takes the row's lock, so a bill that is clearing it waits and then sees this return.
+  on conflict (company_id, voucher_id) do update set date = excluded.date;
   return null;
 end $$;
 
-create trigger open_purchases after insert on stock_vouchers referencing new table as added
-for each statement execute function open_purchases_of_vouchers();
+create trigger open_purchase after insert on stock_vouchers
+for each row when (new.purpose in ('purchase', 'supplierReturn')) execute function open_purchase_of_voucher();
 
 create table budgets (
   company_id uuid not null default current_company(),

@@ -4,7 +4,7 @@ import { connectionTo } from './db/pool';
 import { newId } from './db/rows';
 
 const CHANNEL = 'erp_changes';
-const BATCH_MS = 15;
+const BATCH_MS = 40;
 const RECONNECT_MS = 500;
 /** A NOTIFY holds 8,000 bytes. */
 const TOPICS_A_NOTICE = 100;

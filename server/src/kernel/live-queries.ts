@@ -15,7 +15,7 @@ const RUNS_AT_ONCE = 4;
 const REFRESH_MS = 60_000;
 const RETRY_MS = 1000;
 
-/** Who may see what is read from these, inside `enter_session`. */
+/** Who may see what is read from these, inside `enterSession`. */
 const IDENTITY_TABLES = new Set(['users', 'roles', 'sessions', 'companies']);
 
 export interface Subscriber {

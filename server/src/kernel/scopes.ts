@@ -3,9 +3,10 @@ import { dateIn } from '@erp/domain/core/dates';
 import { accessTo } from '@erp/domain/core/fields';
 import type { Language } from '@erp/domain/core/text';
 import type { Company } from '@erp/domain/identity/entities';
-import type { CompanyCtx, Ctx, Member, Services, SessionCtx } from './context';
+import type { CompanyCtx, Ctx, Services, SessionCtx } from './context';
 import { inTransaction, type Mode, type Transaction } from './db/transaction';
-import { noMembership, notSignedIn } from './failures';
+import { enterCompany, enterSession } from './enter';
+import { noMembership } from './failures';
 
 function companyCtx(services: Services, tx: Transaction, company: Company): CompanyCtx {
   const now = services.ports.clock.now().toISOString();
@@ -31,13 +32,6 @@ export function memberCtx({ services, tx, member, sessionId, language, clientId 
     may: (access) => allows(member.role, access),
     sees: (field) => accessTo(member.role.fieldRules, field) !== 'hidden',
   };
-}
-
-/** Reads who a session is now and, if they have a company, confines the transaction to it. */
-export async function enterSession(tx: Transaction, sessionId: string) {
-  const person = await tx.value<{ email: string; member?: Member } | null>('select enter_session($1)', [sessionId]);
-  if (!person) throw notSignedIn();
-  return person;
 }
 
 export interface Caller {
@@ -67,7 +61,7 @@ export async function inCompany<Result>(
   work: (ctx: CompanyCtx) => Promise<Result>,
 ): Promise<Result> {
   const { tx, result } = await inTransaction(services.pool, 'write', async (tx) => {
-    const company = await tx.value<Company>('select enter_company($1)', [companyId]);
+    const company = await enterCompany(tx, companyId);
     return { tx, result: await work(companyCtx(services, tx, company)) };
   });
   services.changes.announce(companyId, [...tx.footprint.written]);

@@ -1,3 +1,5 @@
+import pg from 'pg';
+
 /** Keys inside stored JSON pass through here too, and there is no end to those. */
 const MOST_KEPT = 5000;
 
@@ -14,5 +16,7 @@ function remembering(rename: (name: string) => string) {
 
 /** The database's name for a table or column. */
 export const snakeCase = remembering((name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`));
+
+export const quoted = remembering((name) => pg.escapeIdentifier(snakeCase(name)));
 
 export const camelCase = remembering((name) => name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase()));

@@ -21,14 +21,14 @@ export const connectionTo = (url: string): pg.ClientConfig => ({
 });
 
 export function createPool(url: string): pg.Pool {
-  // Compiling a query to machine code takes longer than any of ours runs.
   const pool = new pg.Pool({
     ...connectionTo(url),
     types,
     max: 10,
     pipeline: true,
     idleTimeoutMillis: 300_000,
-    options: '-c jit=off',
+    // Compiling a query to machine code takes longer than any of ours runs, and the default page cost is a spinning disk's.
+    options: '-c jit=off -c random_page_cost=1.1',
   });
   // A lost connection fails the query that was using it. Unheard, its error event would end the process as well.
   pool.on('error', () => {});

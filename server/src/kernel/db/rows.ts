@@ -1,8 +1,8 @@
 import type { Refusal } from '@erp/domain/core/refusal';
-import { sql, type Insertable, type RawBuilder } from 'kysely';
+import { CompiledQuery, sql, type Insertable } from 'kysely';
 import pg from 'pg';
 import { v7 } from 'uuid';
-import { snakeCase } from './names';
+import { quoted, snakeCase } from './names';
 import type { Db, TableName, Tables } from './tables';
 
 /** Ids rise with time, so new rows land together in an index. */
@@ -19,14 +19,9 @@ export const decimalText = (column: string) => sql<string>`trim_scale(${sql.ref(
 
 type Row<Table extends TableName> = Insertable<Tables[Table]>;
 
-const refs = (columns: readonly string[]) => sql.join(columns.map((column) => sql.ref(column)));
+const refs = (columns: readonly string[]) => columns.map(quoted).join(', ');
 
-async function write(
-  db: Db,
-  table: TableName,
-  rows: readonly object[],
-  onConflict: (columns: string[]) => RawBuilder<unknown>,
-) {
+async function write(db: Db, table: TableName, rows: readonly object[], onConflict: (columns: string[]) => string) {
   if (!rows.length) return;
   const named = new Set<string>();
   const records = rows.map((row) => {
@@ -39,14 +34,14 @@ async function write(
     return record;
   });
   const columns = [...named];
-  await sql`insert into ${sql.table(table)} (${refs(columns)})
-    select ${refs(columns)} from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})
-    ${onConflict(columns)}`.execute(db);
+  const text = `insert into ${quoted(table)} (${refs(columns)})
+    select ${refs(columns)} from json_populate_recordset(null::${quoted(table)}, $1) ${onConflict(columns)}`;
+  await db.executeQuery(CompiledQuery.raw(text, [JSON.stringify(records)]));
 }
 
 /** One statement for any number of rows. A column that some rows give and others omit is null in those others. */
 export const insertRows = <Table extends TableName>(db: Db, table: Table, rows: readonly Row<Table>[]) =>
-  write(db, table, rows, () => sql``);
+  write(db, table, rows, () => '');
 
 /** Inserts whole rows, replacing the given columns of those whose `key` is taken. */
 export const upsertRows = <Table extends TableName>(
@@ -58,8 +53,8 @@ export const upsertRows = <Table extends TableName>(
   write(db, table, rows, (columns) => {
     const changes = columns
       .filter((column) => !(key as readonly string[]).includes(column))
-      .map((column) => sql`${sql.ref(column)} = excluded.${sql.ref(column)}`);
-    return sql`on conflict (company_id, ${refs(key)}) do update set ${sql.join(changes)}`;
+      .map((column) => `${quoted(column)} = excluded.${quoted(column)}`);
+    return `on conflict (company_id, ${refs(key)}) do update set ${changes.join(', ')}`;
   });
 
 /** Gives the violation of a named constraint its own refusal, so that the loser of a race reads the same as anyone. */

@@ -21,7 +21,11 @@ export function foldsToWords(columns: string[], search?: string) {
   return sql<boolean>`lower(translate(regexp_replace(${text}, '[\u0300-\u036f]', '', 'g'), 'đĐ', 'dd')) like all(${patterns}::text[])`;
 }
 
-/** The same for a long table with a trigram index on `search_text`. `alsoIds` match whatever the words. */
+/** Fetches a few rows by key. Given `= any(…)`, a page's plan may walk the whole list to find them. */
+export const isOneOf = (table: TableName, ids: string[]) =>
+  sql<boolean>`${sql.ref(`${table}.id`)} in (select unnest(${ids}::uuid[]))`;
+
+/** `holdsWords` for a long table with a trigram index on `search_text`. `alsoIds` match whatever the words. */
 export async function indexedSearch(
   db: Db,
   table: TableName,
@@ -30,12 +34,13 @@ export async function indexedSearch(
 ): Promise<{ matches: RawBuilder<boolean> }> {
   const patterns = patternsOf(search);
   if (!patterns.length) return { matches: sql`true` };
-  const isAnyOf = (ids: string[]) => sql<boolean>`${sql.ref(`${table}.id`)} = any(${ids}::uuid[])`;
   if (searchWords(search).some((word) => word.length >= 3)) {
     const { rows } = await sql<{ ids: string[] | null }>`
       select case when count(*) <= ${sql.lit(FEW)} then coalesce(json_agg(id), '[]') end as ids
       from search_ids(${snakeCase(table)}, ${patterns}, ${sql.lit(FEW + 1)}) id`.execute(db);
-    if (rows[0]?.ids) return { matches: isAnyOf([...rows[0].ids, ...alsoIds]) };
+    if (rows[0]?.ids) return { matches: isOneOf(table, [...rows[0].ids, ...alsoIds]) };
   }
-  return { matches: sql`(${holdsWords(`${table}.searchText`, search)} or ${isAnyOf(alsoIds)})` };
+  return {
+    matches: sql`(${holdsWords(`${table}.searchText`, search)} or ${sql.ref(`${table}.id`)} = any(${alsoIds}::uuid[]))`,
+  };
 }

@@ -2,12 +2,12 @@ import type { Input } from '@erp/domain/contract';
 import { notAllowed, refused } from '@erp/domain/core/refusal';
 import { msg } from '@erp/domain/core/text';
 import { standardRoles } from '@erp/domain/setup/standard-roles';
-import { sql } from 'kysely';
 import type { Ctx, SessionCtx } from '../../kernel/context';
 import { createNumberSequences } from '../../kernel/db/numbers';
 import { guardedBy, insertRows, newId } from '../../kernel/db/rows';
 import { noMembership } from '../../kernel/failures';
-import { enterSession, memberCtx } from '../../kernel/scopes';
+import { enterCompany, enterSession } from '../../kernel/enter';
+import { memberCtx } from '../../kernel/scopes';
 import { canCreateCompany } from './me';
 import { userSearchText } from './save-users';
 
@@ -23,7 +23,7 @@ export async function foundCompany(session: SessionCtx, input: Input<'company/cr
   const createdAt = session.services.ports.clock.now().toISOString();
   await insertRows(tx.db, 'companies', [{ id, name: input.name, currency: input.currency ?? 'VND', createdAt }]);
   await createNumberSequences(tx.db, id);
-  await sql`select enter_company(${id})`.execute(tx.db);
+  await enterCompany(tx, id);
 
   const roleId = newId();
   const roles = Object.values(standardRoles).map((role) => ({

@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { CompanyCtx } from '../../kernel/context';
-import { foldsToWords, indexedSearch } from '../../kernel/db/search';
+import { foldsToWords, indexedSearch, isOneOf } from '../../kernel/db/search';
 
 /** With more matches than this, walking the list in order finds a page of them sooner than sorting them all. */
 const FEW = 400;
@@ -23,7 +23,8 @@ export async function searchDocuments(
     select theirs.id from parties, lateral (select id from ${sql.table(table)} where ${partyId} = parties.id offset 0) theirs
     where ${named.matches}
     limit ${sql.lit(FEW + 1)}`.execute(ctx.db);
-  const isFound = sql<boolean>`${sql.ref(`${table}.id`)} = any(${[...rows.map((row) => row.id), ...alsoIds]}::uuid[])`;
-  if (rows.length <= FEW) return { matches: isFound };
+  const ids = [...rows.map((row) => row.id), ...alsoIds];
+  if (rows.length <= FEW) return { matches: isOneOf(table, ids) };
+  const isFound = sql`${sql.ref(`${table}.id`)} = any(${ids}::uuid[])`;
   return { matches: sql`(${isFound} or ${partyId} in (select id from parties where ${named.matches}))` };
 }
