@@ -27,6 +27,9 @@ export function refusalOf(error: unknown): Refusal | undefined {
   return error.code === '23514' || error.code === '22003' ? overLimit() : undefined;
 }
 
+/** A service other than the database is away. The request may be sent again as it is. */
+export class Outage extends Error {}
+
 const isConnectionFault = (error: unknown) =>
   error instanceof Error &&
   (/^(08|53|57P|ECONN|EPIPE|ETIMEDOUT)/.test((error as { code?: string }).code ?? '') ||
@@ -34,7 +37,9 @@ const isConnectionFault = (error: unknown) =>
 
 /** What the caller is told of a fault, which is nothing about its cause. */
 export const faultOf = (error: unknown): Refusal =>
-  isConnectionFault(error) ? new Refusal(503, 'unavailable', m.unavailable) : new Refusal(500, 'internal', m.internal);
+  error instanceof Outage || isConnectionFault(error)
+    ? new Refusal(503, 'unavailable', m.unavailable)
+    : new Refusal(500, 'internal', m.internal);
 
 export const failureOf = ({ code, text, details }: Refusal, language: Language): Failure => ({
   code,

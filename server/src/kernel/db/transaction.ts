@@ -41,6 +41,7 @@ export async function inTransaction<Result>(
   const footprint = new Footprint();
   const lastWrites: ReturnType<Compilable['compile']>[] = [];
   let isOpen = true;
+  let firstError: unknown;
 
   async function query(text: string, values: unknown[], about?: readonly string[]) {
     // A branch left running by a failed `Promise.all` would otherwise write into the next request's transaction.
@@ -48,7 +49,12 @@ export async function inTransaction<Result>(
     const statement = statementOf(text);
     footprint.add(statement, about);
     gather(client);
-    return client.query<unknown[]>({ name: statement.name, text, values, rowMode: 'array' });
+    try {
+      return await client.query<unknown[]>({ name: statement.name, text, values, rowMode: 'array' });
+    } catch (error) {
+      // Those that travelled with a failed statement say only that the transaction is aborted, and may be heard first.
+      throw (firstError ??= error);
+    }
   }
 
   async function end(command: 'commit' | 'rollback') {
