@@ -97,6 +97,14 @@ type Source = { id: string; partyId: string | null };
 async function refreshOpenPurchases(ctx: Ctx, moveIds: string[]) {
   const receipts = [...(await describeReceipts(ctx, moveIds)).values()];
   const voucherIds = anyOf(receipts.map((receipt) => receipt.voucherId));
+  // Rows that come and go cannot be locked in one order, so bills take turns on the vouchers themselves.
+  await ctx.db
+    .selectFrom('stockVouchers')
+    .select('id')
+    .where('id', '=', voucherIds)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
   await ctx.db.deleteFrom('openPurchases').where('voucherId', '=', voucherIds).execute();
   const open = await ctx.db
     .selectFrom('stockVouchers')

@@ -13,10 +13,11 @@ const m = {
 
 export const setLockDate: UseCase<'lockDates/set'> = async (ctx, { lockDate, reason = null }) => {
   if (lockDate && lockDate >= ctx.today) throw refused('period_not_over', m.notOver, { field: 'lockDate' });
-  await sql`select pg_advisory_xact_lock(books_lock())`.execute(ctx.db);
   const reopens = (lockDate ?? '') < ((await replaceLockDate(ctx, lockDate)) ?? '');
   if (reopens && !reason) throw refused('reason_required', m.needsReason, { field: 'reason' });
   await insertRows(ctx.db, 'lockDates', [{ id: newId(), lockDate, reopens, reason, userId: ctx.user.id, at: ctx.now }]);
+  // Taken last, since every posting waits behind it, whatever locks it holds.
+  await sql`select pg_advisory_xact_lock(books_lock())`.execute(ctx.db);
   return { lockDate };
 };
 

@@ -48,6 +48,8 @@ export const postingDate = ({ company: { lockDate } }: Ctx, date: string): strin
   lockDate && date <= lockDate ? addDays(lockDate, 1) : date;
 
 async function refuseBalancesOverLimit(ctx: Ctx, accounts: string[]) {
+  // Large postings take turns from here to their commit, or each would see room for itself.
+  await sql`select pg_advisory_xact_lock(hashtextextended('large amounts ' || current_company(), 0))`.execute(ctx.db);
   const over = await ctx.db
     .selectFrom('ledgerTotals')
     .select('account')

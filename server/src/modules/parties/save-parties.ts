@@ -29,8 +29,9 @@ async function freeCodes(ctx: Ctx, kind: PartyKind, count: number, given: Set<st
 
 export async function saveParties(ctx: Ctx, kind: PartyKind, drafts: Input<'customers/save'>[]): Promise<Party[]> {
   const ids = drafts.flatMap((draft) => draft.id ?? []);
+  // The upsert takes this lock anyway. Taking a weaker one first would deadlock with a return from that customer.
   const before = indexById(
-    await partiesOf(ctx, kind).clearWhere().where('id', '=', anyOf(ids)).orderBy('id').forNoKeyUpdate().execute(),
+    await partiesOf(ctx, kind).clearWhere().where('id', '=', anyOf(ids)).orderBy('id').forUpdate().execute(),
   );
   const fresh = {
     kind,
