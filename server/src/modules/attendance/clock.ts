@@ -4,6 +4,7 @@ import type { Input } from '@erp/domain/contract';
 import { later, MINUTE, wallClock } from '@erp/domain/core/dates';
 import { malformed, refused } from '@erp/domain/core/refusal';
 import { msg } from '@erp/domain/core/text';
+import { latestOf } from '@erp/domain/reports/periods';
 import type { Ctx } from '../../kernel/context';
 import { newId } from '../../kernel/db/rows';
 import type { Outside, Staged } from '../../kernel/handlers';
@@ -41,9 +42,16 @@ type Clocking = Input<'attendance/clock'>;
 type Verdict = Pick<PunchRow, 'doubt'> & Partial<PunchRow>;
 
 async function admit(ctx: Ctx, { kind, method }: Clocking) {
-  const [site, running] = await Promise.all([
+  const [site, running, last] = await Promise.all([
     ownSite(ctx),
     ctx.db.selectFrom('shifts').selectAll().where('userId', '=', ctx.user.id).where(isRunning(ctx)).executeTakeFirst(),
+    ctx.db
+      .selectFrom('attendance')
+      .select('at')
+      .where('userId', '=', ctx.user.id)
+      .orderBy('at', 'desc')
+      .limit(1)
+      .executeTakeFirst(),
   ]);
   if (!site) throw refused('no_site', m.noSite);
   if (site.method !== 'either' && site.method !== method)
@@ -51,7 +59,8 @@ async function admit(ctx: Ctx, { kind, method }: Clocking) {
   if (kind === 'in' && running)
     throw refused('already_in', m.alreadyIn(wallClock(running.startedAt, ctx.company.timeZone)));
   if (kind === 'out' && !running) throw refused('not_in', m.notIn);
-  return { site, running };
+  // A punch that waited for its turn may have read the clock before the one that it follows did.
+  return { site, running, at: latestOf(ctx.now, running?.startedAt ?? '', last?.at ?? '') };
 }
 
 function judgeGps(site: Site, { lat, lng, accuracyM, mocked }: Clocking): Verdict {
@@ -81,13 +90,11 @@ async function punch(ctx: Ctx, input: Clocking, faceVerdict?: Verdict) {
   const { kind, method, photoId } = input;
   const [id, userId] = [newId(), ctx.user.id];
   await closeIfForgotten(ctx, userId);
-  const { site, running } = await admit(ctx, input);
+  const { site, running, at } = await admit(ctx, input);
   const verdict = faceVerdict ?? judgeGps(site, input);
   if (faceVerdict && photoId)
     await attachFiles(ctx, { refType: 'attendance', refId: id }, [photoId], { field: 'photoId' });
 
-  // An "out" that waited for its turn may have read the clock before the "in" did.
-  const at = running && running.startedAt > ctx.now ? running.startedAt : ctx.now;
   const shift = running ? { ...running, endedAt: at } : { id: newId(), userId, startedAt: at, endedAt: null };
   const counts = resultOf(verdict.doubt) !== 'rejected';
   if (counts) await saveShift(ctx, shift);

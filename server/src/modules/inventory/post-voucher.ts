@@ -64,7 +64,7 @@ function journalLines(moves: DraftMove[], account: StandardAccount, partyId?: st
 export async function postVoucher(ctx: Ctx, book: StockBook, header: VoucherHeader) {
   const usual = purposes[header.purpose];
   const { id = newId(), type = usual.type, account = usual.account, at = book.at, ...rest } = header;
-  const stamp = { userId: ctx.user.id, date: ctx.today };
+  const stamp = { userId: ctx.user.id, date: book.date };
   const number = await nextNumber(ctx.db, type);
   const voucher = { ...rest, ...stamp, id, type, number, at: at < ctx.now ? at : ctx.now };
   const moves = book.moves.splice(0).map((move) => ({ ...move, ...stamp, voucherId: id, clientId: ctx.clientId }));
@@ -77,7 +77,7 @@ export async function postVoucher(ctx: Ctx, book: StockBook, header: VoucherHead
     book.save(),
     insertRows(ctx.db, 'stockVouchers', [voucher]),
     insertRows(ctx.db, 'stockMoves', moves),
-    postEntries(ctx, [{ sourceType: 'voucher', sourceId: id, reference: number, lines }]),
+    postEntries(ctx, [{ sourceType: 'voucher', sourceId: id, reference: number, date: book.date, lines }]),
     raiseAlert(ctx, 'lowStock', ...crossed.map(lowStockNotice)),
   ]);
   return { ...voucher, moves };

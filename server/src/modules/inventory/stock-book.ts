@@ -4,11 +4,13 @@ import { found, overLimit } from '@erp/domain/core/refusal';
 import { isLow, itemLabel } from '@erp/domain/inventory/items';
 import { isExpired, totalOf } from '@erp/domain/inventory/lots';
 import { locationLabel } from '@erp/domain/inventory/stock';
+import { latestOf } from '@erp/domain/reports/periods';
 import Big from 'big.js';
 import type { Selectable } from 'kysely';
 import type { Ctx } from '../../kernel/context';
 import { newId, upsertRows } from '../../kernel/db/rows';
 import type { Tables } from '../../kernel/db/tables';
+import { postingDate } from '../ledger/post-entries';
 import { ItemLots, type Lot } from './item-lots';
 import { loadLots, lockItems, type NamedStock } from './load-stock';
 import { LotHistory } from './lot-history';
@@ -39,6 +41,8 @@ export class StockBook {
     private readonly ctx: Ctx,
     /** When the goods moved. */
     readonly at: string,
+    /** The day that they are posted on. A request may have waited across midnight for a rival that is dated later. */
+    readonly date: string,
     readonly items: ReadonlyMap<string, StockedItem>,
     private readonly locations: ReadonlyMap<string, { id: string; warehouseId: string }>,
     readonly history: LotHistory,
@@ -60,7 +64,8 @@ export class StockBook {
       openingOnHand: item.onHand,
       lots: new ItemLots(item.id, lotsByItem.get(item.id)),
     }));
-    return new StockBook(ctx, at, indexById(stocked), indexById(locations), history);
+    const date = postingDate(ctx, latestOf(ctx.today, ...unique(items.flatMap((item) => item.lastMoved ?? []))));
+    return new StockBook(ctx, at, date, indexById(stocked), indexById(locations), history);
   }
 
   item(id: string): StockedItem {
@@ -126,8 +131,8 @@ export class StockBook {
     item.onHand = decimal(qty.plus(item.onHand));
     item.value += change.value;
     if (item.value > MAX_MONEY || Big(item.onHand).gt(MAX_QUANTITY)) throw overLimit();
-    item.firstMoved ??= this.ctx.today;
-    item.lastMoved = this.ctx.today;
+    item.firstMoved ??= this.date;
+    item.lastMoved = this.date;
     this.changedItems.add(item);
     if (change.type !== 'transfer') {
       if (qty.gt(0)) item.totalIn = decimal(qty.plus(item.totalIn));

@@ -58,7 +58,7 @@ export async function recordShipment(
   const { id: orderId, customerId, ownerId } = order;
   const sumOf = (some: Share[], key: 'net' | 'vat' | 'cost') => sumMoney(some.map((share) => share[key]));
   const signed = (some: Share[]) => ({
-    date: ctx.today,
+    date: book.date,
     net: sign * sumOf(some, 'net'),
     cost: sign * sumOf(some, 'cost'),
   });
@@ -78,7 +78,10 @@ export async function recordShipment(
     ...signed(some),
   }));
   await Promise.all([
-    account(ctx, { orderId, customerId, voucherId: id, net: sumOf(shares, 'net'), vat: sumOf(shares, 'vat') }),
+    account(
+      { ...ctx, today: book.date },
+      { orderId, customerId, voucherId: id, net: sumOf(shares, 'net'), vat: sumOf(shares, 'vat') },
+    ),
     insertRows(ctx.db, 'shipments', [{ id, type, number, orderId, customerId, ownerId, ...signed(shares) }]),
     insertRows(ctx.db, 'shipmentItems', items),
     upsertRows(
