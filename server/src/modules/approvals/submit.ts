@@ -7,10 +7,12 @@ import { insertRows, newId } from '../../kernel/db/rows';
 import { enqueue, type Job } from '../../kernel/jobs';
 import { askApprovers } from './notices';
 
-const idTaken = msg(
+const otherRecord = msg(
   'Một bản ghi khác đã có id này. Hãy dùng id khác.',
   'Another record has this id. Use a different one.',
 );
+
+export const idTaken = () => refused('duplicate', otherRecord, { field: 'id' });
 
 export interface Submission {
   subject: Subject;
@@ -55,7 +57,7 @@ export async function submitForApproval(
     enqueue(ctx, remindApprovers, { payload: { id }, runAt: later(ctx.now, DAY) }),
   ]);
   // Callers may choose a record's id, and taking another record's would open that one's history and files to them.
-  if (namesake) throw refused('duplicate', idTaken, { field: 'id' });
+  if (namesake) throw idTaken();
   await askApprovers(ctx, id);
   return id;
 }

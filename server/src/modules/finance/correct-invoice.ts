@@ -51,7 +51,11 @@ export const reverseInvoice: UseCase<'invoices/reverse'> = async (ctx, { id, rea
   await Promise.all([
     settle(ctx, [settlementOf(ctx, note, invoice, amount)]),
     ctx.db.updateTable('invoices').set({ reversed: true, awaited: 0 }).where('id', '=', id).execute(),
-    reverseEntryOf(ctx, id, { sourceType: 'payment', sourceId: note.id, reference: note.number, memo: reason, date }),
+    reverseEntryOf(
+      ctx,
+      { sourceType: 'invoice', sourceId: id },
+      { sourceType: 'payment', sourceId: note.id, reference: note.number, memo: reason, date },
+    ),
     unbillReceipts(ctx, invoice),
   ]);
   return getInvoice(ctx, { id });

@@ -43,6 +43,7 @@ const standingSettlements = (ctx: Ctx, id: string) =>
 
 /** Mirrors a payment's entry and undoes its settlements, on a date that leaves every earlier aging as it was. */
 export async function undoPayment(ctx: Ctx, { id, number, postedOn }: PaymentRecord, reason: string): Promise<void> {
+  const source = { sourceType: 'payment', sourceId: id } as const;
   const standing = await standingSettlements(ctx, id);
   if (standing.some((part) => part.refundId && part.refundId !== id)) throw refused('refunded', m.refunded);
 
@@ -57,7 +58,7 @@ export async function undoPayment(ctx: Ctx, { id, number, postedOn }: PaymentRec
       .set({ unused: 0, reversedOn: date, reversalReason: reason })
       .where('id', '=', id)
       .execute(),
-    reverseEntryOf(ctx, id, { sourceType: 'payment', sourceId: id, reference: number, memo: reason, date }),
+    reverseEntryOf(ctx, source, { ...source, reference: number, memo: reason, date }),
   ]);
 }
 

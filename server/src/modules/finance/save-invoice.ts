@@ -5,9 +5,9 @@ import { msg } from '@erp/domain/core/text';
 import { partyKindOf } from '@erp/domain/finance/debts';
 import { invoiceDraft, invoiceName } from '@erp/domain/finance/invoices';
 import type { Ctx } from '../../kernel/context';
-import { guardedBy, newId, upsertRows } from '../../kernel/db/rows';
+import { guardedBy, insertRows, newId, upsertRows } from '../../kernel/db/rows';
 import type { UseCase } from '../../kernel/handlers';
-import { submitForApproval } from '../approvals/submit';
+import { idTaken, submitForApproval } from '../approvals/submit';
 import { withdrawApproval } from '../approvals/withdraw';
 import { attachFiles } from '../files/attach';
 import { requireCategory } from '../ledger/categories';
@@ -51,10 +51,13 @@ async function saveDraft(ctx: Ctx, { id = newId(), ...changes }: Input<'invoices
   requireVatWithin({ ...draft, vat });
   if (!isBill && (receipts.length || draft.requestId)) throw refused('bills_only', m.billsOnly);
 
-  const [party] = await Promise.all([
+  const [party, namesake] = await Promise.all([
     getParty(ctx, partyKindOf[draft.kind], draft.partyId),
+    ctx.db.selectFrom('payments').select('id').where('id', '=', id).executeTakeFirst(),
     category && requireCategory(ctx, category),
   ]);
+  // Bills and credit notes record what they cover under their ids, in one table.
+  if (namesake) throw idTaken();
   const invoice = {
     ...draft,
     id,
@@ -68,7 +71,9 @@ async function saveDraft(ctx: Ctx, { id = newId(), ...changes }: Input<'invoices
     userId: before?.userId ?? ctx.user.id,
     createdAt: before?.createdAt ?? ctx.now,
   };
-  await guardedBy({ invoices_number: duplicateInvoice }, upsertRows(ctx.db, 'invoices', [invoice]));
+  // A new draft must not overwrite one that a rival has just submitted under the same id.
+  const write = before ? upsertRows : insertRows;
+  await guardedBy({ invoices_number: duplicateInvoice }, write(ctx.db, 'invoices', [invoice]));
   if (fileIds) await attach(ctx, id, fileIds);
   return { ...invoice, partyName: party.name };
 }

@@ -70,6 +70,10 @@ export const unusedCredits = (ctx: CompanyCtx) => ctx.db.selectFrom('payments').
 
 /** Up to this much of a party's deposits and credit notes, oldest first. */
 export async function takeCredits(ctx: Ctx, partyId: string, wanted: number) {
-  const credits = unusedCredits(ctx).select(['id', 'postedOn', 'unused']).where('partyId', '=', partyId);
+  // What a reversal gave back cannot be used before that reversal's date.
+  const usableFrom = sql<string>`greatest(posted_on, (select max(date) from settlements where payment_id = payments.id and amount < 0))`;
+  const credits = unusedCredits(ctx)
+    .select(['id', usableFrom.as('postedOn'), 'unused'])
+    .where('partyId', '=', partyId);
   return takeInTurn(await credits.orderBy('postedOn').orderBy('id').execute(), (credit) => credit.unused, wanted);
 }

@@ -40,6 +40,10 @@ const m = {
     'Một phần hàng đã trả nhà cung cấp. Hãy đảo phiếu trả trước, hoặc trả nốt phần còn lại.',
     'Some of this has gone back to the supplier. Reverse that return first, or return the rest.',
   ),
+  reliedOn: msg(
+    'Có phiếu gửi muộn đã được bù trừ với lần kiểm kê này. Hãy kiểm kê lại thay vì đảo phiếu.',
+    'A move that arrived late has been set against this count. Count again instead of reversing it.',
+  ),
   gone: msg(
     'Cần lấy lại {needed} {name}, nhưng ở vị trí đó chỉ còn {left}. Hãy đảo các phiếu sau nó trước.',
     'This would take back {needed} of {name}, but only {left} is still there. Reverse the later vouchers first.',
@@ -53,20 +57,40 @@ const opposites: Record<MoveType, MoveType> = {
   transfer: 'transfer',
 };
 
+/** The offsets of late moves would outlive the count, and undo moves that really happened. */
+async function refuseIfOffset(ctx: Ctx, countId: string) {
+  const offset = await ctx.db
+    .selectFrom('stockMoves as counted')
+    .innerJoin('stockMoves as late', (join) =>
+      join.onRef('late.lotId', '=', 'counted.lotId').onRef('late.at', '=', 'counted.at'),
+    )
+    .select('late.id')
+    .where('counted.voucherId', '=', countId)
+    .where('counted.countedQty', 'is not', null)
+    .where('late.voucherId', '<>', countId)
+    .where('late.type', '=', 'count_adjust')
+    .where('late.countedQty', 'is', null)
+    .where('late.originId', 'is', null)
+    .executeTakeFirst();
+  if (offset) throw refused('count_relied_on', m.reliedOn);
+}
+
 async function requireReversible(ctx: Ctx, { voucher, moves }: OpenedVoucher) {
   if (belongsToDocument(voucher)) throw refused('belongs_to_document', m.ofDocument);
   if (voucher.userId !== ctx.user.id && !ctx.may(manages('inventory'))) throw notAllowed(m.notYours);
   if (voucher.reversedById) throw refused('already_reversed', m.reversed);
   if (voucher.reversesId) throw refused('is_reversal', m.isReversal);
+  if (voucher.purpose === 'count') await refuseIfOffset(ctx, voucher.id);
   if (voucher.purpose !== 'purchase') return;
 
-  const moveIds = anyOf(moves.map((move) => move.id));
+  const received = moves.filter((move) => move.type === 'receipt');
+  const moveIds = anyOf(received.map((move) => move.id));
   const [settled, receipts] = await Promise.all([
     ctx.db.selectFrom('settledReceipts').select('moveId').where('moveId', '=', moveIds).execute(),
     receiptsOf(ctx).where('receipt.id', '=', moveIds).execute(),
   ]);
   if (settled.length) throw refused('already_billed', m.billed);
-  if (sumDecimals(receipts.map((receipt) => receipt.netQty)).lt(totalOf(moves)))
+  if (sumDecimals(receipts.map((receipt) => receipt.netQty)).lt(totalOf(received)))
     throw refused('partly_returned', m.returned);
 }
 

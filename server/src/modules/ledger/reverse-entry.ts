@@ -12,9 +12,17 @@ export async function mirrorOf(ctx: Ctx, entryId: string): Promise<Line[]> {
   return lines.map((line) => ({ ...line, amount: -line.amount }));
 }
 
-/** Mirrors the entry with which a document was first posted. */
-export async function reverseEntryOf(ctx: Ctx, sourceId: string, reversal: Omit<Entry, 'lines'>): Promise<void> {
-  const entries = await ctx.db.selectFrom('journalEntries').select('id').where('sourceId', '=', sourceId).execute();
-  const [first] = entries.map(({ id }) => id).sort();
-  if (first) await postEntries(ctx, [{ ...reversal, reversesId: first, lines: await mirrorOf(ctx, first) }]);
+/** Mirrors the entry with which a document was posted. Callers choose ids, so documents of two types may share one. */
+export async function reverseEntryOf(
+  ctx: Ctx,
+  source: Pick<Entry, 'sourceType' | 'sourceId'>,
+  reversal: Omit<Entry, 'lines'>,
+): Promise<void> {
+  const first = await ctx.db
+    .selectFrom('journalEntries')
+    .select('id')
+    .where((eb) => eb.and(source))
+    .where('reversesId', 'is', null)
+    .executeTakeFirst();
+  if (first) await postEntries(ctx, [{ ...reversal, reversesId: first.id, lines: await mirrorOf(ctx, first.id) }]);
 }

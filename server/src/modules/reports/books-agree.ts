@@ -37,7 +37,8 @@ export const bookChecks: BookCheck[] = [
     () => sql`(
       select -sum(coalesce(move.origin_value, move.value))
       from production_orders,
-        lateral (select id from stock_vouchers where source_id = production_orders.id offset 0) voucher,
+        lateral (select id from stock_vouchers
+          where source_id = production_orders.id and source_type = 'productionOrder' offset 0) voucher,
         lateral (select * from stock_moves where voucher_id = voucher.id offset 0) move
       where is_open and move.type in ('receipt', 'issue'))`,
   ),
