@@ -157,6 +157,7 @@ test('Books agree names a difference', async () => {
   expect(checks.filter((check) => !check.agrees)).toMatchObject([
     { key: 'stock', documents: 10_007, ledger: 10_000, difference: 7 },
   ]);
+  await server.sql('update item_stock set value = value - 7 where item_id = $1', [item.id]);
 });
 
 test('Books agree follows work in progress from materials to the finished order', async () => {

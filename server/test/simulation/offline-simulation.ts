@@ -3,6 +3,7 @@ import { MINUTE } from '@erp/domain/core/dates';
 import { Person } from '../../dev/people';
 import { Random } from '../../dev/random';
 import { Phone } from '../../../app/test/support/phone';
+import { brokenInvariants } from '../support/invariants';
 
 const cut = () => new TypeError('Network request failed');
 
@@ -148,6 +149,7 @@ export async function simulateOffline(server, { seed, writes }) {
     );
     assert.deepEqual([...applied.map(({ tag }) => tag), ...shownAsRefused].sort(), [...authors.keys()].sort());
     for (const { tag, author } of applied) assert.equal(author, authors.get(tag));
+    assert.deepEqual(await brokenInvariants(server, (await admin.call('me/get')).company.id), []);
     for (const phone of phones) await requireEqualToServer(phone, phone.people[0], items);
     return { applied: applied.length, refused: shownAsRefused.length, ...counts };
   } finally {

@@ -5,12 +5,14 @@ import { dropDatabase } from '../../dev/databases';
 import { CallFailed, Person } from '../../dev/people';
 import { createStandInServer } from '../../dev/stand-in-server';
 import { newTestDatabase } from './databases';
+import { invariantWatch } from './invariants';
 
 export const uniqueEmail = (name = 'person') => `${name}-${randomUUID().slice(0, 8)}@test.example`.toLowerCase();
 
 /**
  * A server on a database of its own, for one test file. A test fails if the server reports a fault (take expected
- * ones out of `faults`) or gives an answer that breaks the contract. Jobs run only on `server.jobs.runDue()`.
+ * ones out of `faults`), gives an answer that breaks the contract or leaves an invariant broken.
+ * Jobs run only on `server.jobs.runDue()`.
  */
 export async function testServer(options = {}) {
   const databaseUrl = await newTestDatabase(inject('template'));
@@ -26,9 +28,10 @@ export async function testServer(options = {}) {
   };
   const address = await server.http.listen({ host: '127.0.0.1', port: 0 });
 
-  afterEach(() => {
+  const brokenInvariants = invariantWatch(server);
+  afterEach(async () => {
     server.clock.reset();
-    expect(faults.splice(0)).toEqual([]);
+    expect([...faults.splice(0), ...(await brokenInvariants())]).toEqual([]);
   });
   afterAll(async () => {
     await server.close();
