@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useMemo, useState, type ComponentType } from 'react';
-import { StatusBar, useColorScheme, View } from 'react-native';
+import { useEffect, useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import { StatusBar, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Client } from './data/client';
@@ -10,9 +10,9 @@ import { DeviceContext, type Device } from './device';
 import { SignInScreen, type SignInAsideProps } from './features/identity/sign-in-screen';
 import { NoCompanyScreen } from './features/setup/no-company-screen';
 import { Navigation } from './shell/navigation';
-import { LanguageContext } from './ui/language';
+import { LanguageContext, useLanguage } from './ui/language';
 import { PromptsProvider } from './ui/prompts';
-import { useColors } from './ui/theme';
+import { SurroundingsContext, useColors, useLayout, useSurroundings } from './ui/theme';
 
 interface Props {
   device: Device;
@@ -37,6 +37,15 @@ function Gate({ SignInAside }: Pick<Props, 'SignInAside'>) {
   );
 }
 
+function Page({ children }: { children: ReactNode }) {
+  return (
+    <View style={{ flex: 1, backgroundColor: useColors().ground }} {...{ lang: useLanguage() }}>
+      <StatusBar barStyle={useLayout().isDark ? 'light-content' : 'dark-content'} />
+      <PromptsProvider>{children}</PromptsProvider>
+    </View>
+  );
+}
+
 export function App({ device, monitor, SignInAside }: Props) {
   const [client] = useState(() => new Client(device, monitor));
   const language = useStore(client.session.state, (state) => state.language);
@@ -52,12 +61,11 @@ export function App({ device, monitor, SignInAside }: Props) {
         <QueryClientProvider client={client.cache.queries}>
           <LanguageContext value={language}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <StatusBar barStyle={useColorScheme() === 'dark' ? 'light-content' : 'dark-content'} />
-              <View style={{ flex: 1, backgroundColor: useColors().ground }} {...{ lang: language }}>
-                <PromptsProvider>
+              <SurroundingsContext value={useSurroundings()}>
+                <Page>
                   <Gate SignInAside={SignInAside} />
-                </PromptsProvider>
-              </View>
+                </Page>
+              </SurroundingsContext>
             </SafeAreaProvider>
           </LanguageContext>
         </QueryClientProvider>

@@ -1,7 +1,7 @@
 import { msg } from '@erp/domain/core/text';
 import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Component, Suspense, useMemo, type ReactNode } from 'react';
+import { Component, Suspense, useDeferredValue, useEffect, useMemo, type ReactNode } from 'react';
 import type { Client } from '../data/client';
 import { ClientContext, useMember } from '../data/use-client';
 import { words } from '../ui/language';
@@ -37,6 +37,15 @@ class CrashGuard extends Component<{ fallback(retry: () => void): ReactNode; chi
   }
 }
 
+const askedFor = new Set<unknown>();
+
+/** React holds a Suspense fallback for 300 ms once it has shown it. A first load that starts deferred is spared that. */
+function WhenLoaded({ code, fallback, children }: { code: unknown; fallback?: ReactNode; children: ReactNode }) {
+  const isStarted = useDeferredValue(true, askedFor.has(code));
+  useEffect(() => void askedFor.add(code), [code]);
+  return <Suspense fallback={fallback}>{isStarted ? children : fallback}</Suspense>;
+}
+
 const untitled = (content: ReactNode) => <Screen title="">{content}</Screen>;
 
 /** The screen that a link names, whether it fills the window or a pane. */
@@ -59,13 +68,13 @@ export function ScreenAt({ link, closePane }: { link: Link; closePane?: () => vo
           )
         }
       >
-        <Suspense fallback={untitled(<Skeleton />)}>
+        <WhenLoaded code={entry} fallback={untitled(<Skeleton />)}>
           {entry && mayOpen(link) ? (
             <entry.Component {...link.params} />
           ) : (
             untitled(<Empty icon={Lock} tone="quiet" title={m.closed} detail={m.ask} />)
           )}
-        </Suspense>
+        </WhenLoaded>
       </CrashGuard>
     </HereContext>
   );
@@ -81,9 +90,9 @@ export function Slot({ name, id = '' }: { name: SlotName; id?: string }) {
       (entry, index) =>
         may(entry.access) && (
           <CrashGuard key={index} fallback={() => null}>
-            <Suspense>
+            <WhenLoaded code={entry}>
               <entry.Component id={id} />
-            </Suspense>
+            </WhenLoaded>
           </CrashGuard>
         ),
     );

@@ -10,7 +10,7 @@ import {
   type RouteProp,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { InViewContext } from '../data/use-read';
 import { FeaturesContext, type Params, type ScreenEntry } from '../kit/routes';
@@ -40,11 +40,9 @@ const linking: LinkingOptions<Screens> = {
 
 function RouteScreen({ route: { name, params } }: { route: RouteProp<ParamListBase> }) {
   const link = useMemo(() => ({ name, path: paths[name] ?? '', params: params as Params }), [name, params]);
-  return (
-    <InViewContext value={useIsFocused()}>
-      <ScreenAt link={link} />
-    </InViewContext>
-  );
+  const screen = useMemo(() => <ScreenAt link={link} />, [link]);
+  // Deferred, so that the new screen is painted before the old one stops its subscriptions.
+  return <InViewContext value={useDeferredValue(useIsFocused())}>{screen}</InViewContext>;
 }
 
 function TabScreens() {

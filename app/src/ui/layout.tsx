@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { space } from './theme';
 
 interface Props {
@@ -10,22 +10,18 @@ interface Props {
   children?: ReactNode;
 }
 
-const growing: ViewStyle = { flex: 1, minWidth: 0 };
+const { growing, inline, wrapping } = StyleSheet.create({
+  growing: { flex: 1, minWidth: 0 },
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap' },
+});
 
 export const Stack = ({ gap = 0, grow, style, children }: Props) => (
   <View style={[{ gap: space(gap) }, grow && growing, style]}>{children}</View>
 );
 
 export const Inline = ({ gap = 2, grow, wrap, style, children }: Props & { wrap?: boolean }) => (
-  <View
-    style={[
-      { flexDirection: 'row', alignItems: 'center', gap: space(gap), flexWrap: wrap ? 'wrap' : 'nowrap' },
-      grow && growing,
-      style,
-    ]}
-  >
-    {children}
-  </View>
+  <View style={[inline, { gap: space(gap) }, wrap && wrapping, grow && growing, style]}>{children}</View>
 );
 
 /** Children side by side in equal shares, wrapping where each would have less than `least` points. */

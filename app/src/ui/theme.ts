@@ -1,4 +1,5 @@
-import { useColorScheme, useWindowDimensions, type TextStyle, type ViewStyle } from 'react-native';
+import { createContext, use, useMemo } from 'react';
+import { StyleSheet, useColorScheme, useWindowDimensions, type TextStyle, type ViewStyle } from 'react-native';
 
 const light = {
   ground: '#F2F3F7',
@@ -71,19 +72,28 @@ export const typography = {
   badge: { fontSize: 12, lineHeight: 18, fontWeight: '500' },
 } as const satisfies Record<string, TextStyle>;
 
-export const useColors = (): Colors => (useColorScheme() === 'dark' ? dark : light);
+/** Read from the system once, at the root: React Native's own hooks add a listener for every component that uses them. */
+export const SurroundingsContext = createContext({ isDark: false, hasSidebar: false, hasTables: false, fontScale: 1 });
 
-/** A hook for styles that use colours. They are built once for each scheme. */
+export function useSurroundings() {
+  const isDark = useColorScheme() === 'dark';
+  const { width, fontScale } = useWindowDimensions();
+  const [hasSidebar, hasTables] = [width >= 768, width >= 1100];
+  return useMemo(() => ({ isDark, hasSidebar, hasTables, fontScale }), [isDark, hasSidebar, hasTables, fontScale]);
+}
+
+export const useLayout = () => use(SurroundingsContext);
+
+export const useColors = (): Colors => (useLayout().isDark ? dark : light);
+
+/** A hook for styles that use colours. They are built once for each scheme, when it is first used. */
 export function themed<Styles extends Record<string, ViewStyle | TextStyle>>(
   build: (colors: Colors) => Styles,
 ): () => Styles {
-  const built = { light: build(light), dark: build(dark) };
+  const built = new Map<Colors, Styles>();
   return function useStyles() {
-    return built[useColorScheme() === 'dark' ? 'dark' : 'light'];
+    const colors = useColors();
+    if (!built.has(colors)) built.set(colors, StyleSheet.create(build(colors)));
+    return built.get(colors) as Styles;
   };
-}
-
-export function useLayout() {
-  const { width } = useWindowDimensions();
-  return { hasSidebar: width >= 768, hasTables: width >= 1100 };
 }

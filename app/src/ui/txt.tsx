@@ -1,6 +1,7 @@
+import { translate } from '@erp/domain/core/text';
 import { Text, type TextStyle } from 'react-native';
-import { useT, type Label } from './language';
-import { fontFamily, typography, useColors, type Colors } from './theme';
+import { useLanguage, type Label } from './language';
+import { fontFamily, themed, typography, type Colors } from './theme';
 
 export interface TxtProps {
   children: Label;
@@ -12,17 +13,25 @@ export interface TxtProps {
   style?: TextStyle;
 }
 
+const useStyles = themed(() => ({
+  ...typography,
+  base: { fontFamily, flexShrink: 1 },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+}));
+const useInks = themed((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
 export function Txt({ children, kind = 'body', color = 'text', align, lines, isHeading, style }: TxtProps) {
-  const t = useT();
-  const colors = useColors();
-  const figures: TextStyle | undefined = align === 'right' ? { fontVariant: ['tabular-nums'] } : undefined;
+  const styles = useStyles();
   return (
     <Text
       role={isHeading ? 'heading' : undefined}
       numberOfLines={lines}
-      style={[typography[kind], { fontFamily, color: colors[color], textAlign: align, flexShrink: 1 }, figures, style]}
+      style={[styles.base, styles[kind], useInks()[color], align && styles[align], style]}
     >
-      {t(children)}
+      {translate(children, useLanguage())}
     </Text>
   );
 }
