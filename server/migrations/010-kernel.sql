@@ -72,6 +72,7 @@ create table commands (
 create unique index commands_client_id on commands (company_id, client_id) where client_id is not null;
 create index commands_by_user on commands (company_id, user_id, id);
 create index commands_by_record on commands (company_id, record_id, id) where record_id is not null;
+create index commands_by_name on commands (company_id, record_name, id) where record_name is not null;
 create trigger append_only before update or delete on commands execute function refuse_change();
 
 create table jobs (

@@ -47,6 +47,8 @@ create table journal_entries (
   -- The number of the document that posted it.
   reference text not null,
   memo text,
+  -- Only of entries made by hand.
+  search_text text,
   reverses_id uuid,
   user_id uuid not null,
   created_at timestamptz not null,
@@ -56,7 +58,9 @@ create table journal_entries (
 create index journal_entries_by_date on journal_entries (company_id, date, id);
 create index journal_entries_by_source on journal_entries (company_id, source_id);
 create index journal_entries_by_reference on journal_entries (company_id, reference);
-create index journal_entries_by_hand on journal_entries (company_id, date, id) where source_type = 'entry';
+create index journal_entries_by_hand on journal_entries (company_id, date, id) where search_text is not null;
+create index journal_entries_search on journal_entries using gin (search_text gin_trgm_ops) with (fastupdate = off)
+  where search_text is not null;
 create unique index journal_entries_reversed_once on journal_entries (company_id, reverses_id) where reverses_id is not null;
 create trigger append_only before update or delete on journal_entries execute function refuse_change();
 

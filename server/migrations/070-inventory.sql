@@ -39,7 +39,7 @@ create table items (
   primary key (company_id, id),
   constraint items_sku unique (company_id, sku)
 );
-create index items_by_name on items (company_id, name, id);
+create index items_by_name on items (company_id, name, id) include (archived, search_text);
 create index items_archived on items (company_id, name, id) where archived;
 create index items_by_price on items (company_id, price, id);
 create index items_search on items using gin (search_text gin_trgm_ops) with (fastupdate = off);

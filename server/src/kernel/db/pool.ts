@@ -27,8 +27,9 @@ export function createPool(url: string): pg.Pool {
     max: 10,
     pipeline: true,
     idleTimeoutMillis: 300_000,
-    // Compiling a query to machine code takes longer than any of ours runs, and the default page cost is a spinning disk's.
-    options: '-c jit=off -c random_page_cost=1.1',
+    // Compiling a query to machine code takes longer than any of ours runs. The default page cost is a spinning
+    // disk's, and the default memory sends a year's sales by item to disk.
+    options: '-c jit=off -c random_page_cost=1.1 -c work_mem=32MB',
   });
   // A lost connection fails the query that was using it. Unheard, its error event would end the process as well.
   pool.on('error', () => {});

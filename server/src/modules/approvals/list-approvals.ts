@@ -60,7 +60,9 @@ export const listDecided: UseCase<'approvals/listDecided'> = async (ctx, { type,
       return overseen.length ? isOwn.or('type', '=', anyOf(overseen)) : isOwn;
     })
     .where((eb) => eb.and({ type }))
-    .where(holdsWords('requester.searchText', input.search));
+    .where(holdsWords('requester.searchText', input.search))
+    // Checked once, which spares walking every decision for a name that nobody has.
+    .where(sql<boolean>`exists (select from users where ${holdsWords('searchText', input.search)})`);
   const [page, router] = await Promise.all([
     pageOfRows(decided, input, { by: ['decidedAt', 'approvals.id'], descending: true }),
     loadRouter(ctx),

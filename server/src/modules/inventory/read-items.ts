@@ -47,11 +47,14 @@ export const getItem: UseCase<'items/get'> = async (ctx, { id }) => {
   return found(await itemsOf(ctx).where('items.id', '=', id).executeTakeFirst(), itemLabel);
 };
 
+/** About a millisecond's worth of the index of names. */
+const WALKED_UP_TO = 10_000;
+
 /** Each is the order of an index. */
 const orders = {
-  name: ['name', 'items.id'],
-  sku: ['sku'],
-  price: ['price', 'items.id'],
+  name: ['sortedBy', 'listed.id'],
+  sku: ['sortedBy'],
+  price: ['sortedBy', 'listed.id'],
   onHand: ['onHand', 'itemStock.itemId'],
 } as const;
 
@@ -69,8 +72,15 @@ export const listItems: UseCase<'items/list'> = async (
     'items',
     search,
     byBarcode.map((code) => code.itemId),
+    WALKED_UP_TO,
   );
-  const items = itemsOf(ctx).where('archived', '=', sql.lit(archived)).where(matches);
+  // Apart from the other columns, so that a search walks the index of names without visiting the table.
+  const listed = ctx.db
+    .selectFrom('items')
+    .select(['id', sql.ref<string>(sort === 'onHand' ? 'id' : sort).as('sortedBy')])
+    .where('archived', '=', sql.lit(archived))
+    .where(matches);
+  const items = itemsOf(ctx).innerJoin(listed.as('listed'), 'listed.id', 'items.id');
   const shown = await pageOfRows(lowStock ? items.where(sql<boolean>`low`) : items, page, {
     by: orders[sort],
     descending,

@@ -3,7 +3,7 @@ import { addDays } from '@erp/domain/core/dates';
 import { MAX_MONEY } from '@erp/domain/core/numbers';
 import type { RecordType } from '@erp/domain/core/records';
 import { overLimit, refused } from '@erp/domain/core/refusal';
-import { msg } from '@erp/domain/core/text';
+import { fold, msg } from '@erp/domain/core/text';
 import type { StandardAccount } from '@erp/domain/ledger/accounts';
 import { sql } from 'kysely';
 import type { Ctx } from '../../kernel/context';
@@ -68,6 +68,7 @@ export async function postEntries(ctx: Ctx, entries: readonly Entry[]): Promise<
       ...entry,
       id,
       date: postingDate(ctx, date),
+      searchText: entry.sourceType === 'entry' ? fold(`${entry.reference} ${entry.memo ?? ''}`) : null,
       lines: lines.filter((line) => line.amount),
     }))
     .filter((entry) => entry.lines.length);

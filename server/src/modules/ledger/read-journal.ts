@@ -1,3 +1,4 @@
+import type { Input } from '@erp/domain/contract';
 import { groupBy } from '@erp/domain/core/collections';
 import { sumMoney } from '@erp/domain/core/numbers';
 import { found } from '@erp/domain/core/refusal';
@@ -7,7 +8,7 @@ import { sql, type AliasableExpression } from 'kysely';
 import type { Ctx } from '../../kernel/context';
 import { pageOfRows } from '../../kernel/db/page';
 import { anyOf } from '../../kernel/db/rows';
-import { foldsToWords } from '../../kernel/db/search';
+import { indexedSearch } from '../../kernel/db/search';
 import type { UseCase } from '../../kernel/handlers';
 
 /** The customer, supplier or member of staff on a line. */
@@ -57,38 +58,37 @@ async function entriesOf(ctx: Ctx, ids: string[]): Promise<Entry[]> {
     });
 }
 
-/** A document's whole number, or words of a manual entry. Both have an index, which words of any entry would not. */
-async function idsMatching(ctx: Ctx, search: string): Promise<string[]> {
-  const entries = ctx.db.selectFrom('journalEntries').select('id');
-  const rows = await entries
-    .where('reference', '=', anyOf([search, search.toUpperCase()]))
-    .union(entries.where('sourceType', '=', sql.lit('entry')).where(foldsToWords(['reference', 'memo'], search)))
-    .execute();
-  return rows.map((row) => row.id);
+/**
+ * Starts from whichever is fewest: the manual entries, an account's lines, or all entries.
+ * The search is for a document's whole number, or words of a manual entry. Both have an index.
+ */
+async function datedEntries(ctx: Ctx, { account, manual, search }: Input<'journal/list'>) {
+  const named = (entries: AliasableExpression<{ id: string; date: string }>) => entries.as('dated');
+  if (account && !manual && !search)
+    return named(ctx.db.selectFrom('journalLines').select(['entryId as id', 'date']).where('account', '=', account));
+
+  const entries = ctx.db.selectFrom('journalEntries').select(['id', 'date']);
+  const numbered = search ? await entries.where('reference', '=', anyOf([search, search.toUpperCase()])).execute() : [];
+  const numberedIds = numbered.map((entry) => entry.id);
+  const { matches } = await indexedSearch(ctx.db, 'journalEntries', search, numberedIds);
+  const areAllManual = Boolean(manual || (search && !numbered.length));
+  return named(
+    entries
+      .where(matches)
+      .$if(areAllManual, (all) => all.where('searchText', 'is not', null))
+      .$if(Boolean(account), (all) =>
+        all.where(sql<boolean>`${account} in (select account from journal_lines where entry_id = journal_entries.id)`),
+      ),
+  );
 }
 
-/** Starts from whichever is fewest: the manual entries, an account's lines, or all entries. */
-function datedEntries(ctx: Ctx, account?: string, manual?: boolean): AliasableExpression<{ id: string; date: string }> {
-  if (account && !manual)
-    return ctx.db.selectFrom('journalLines').select(['entryId as id', 'date']).where('account', '=', account);
-  return ctx.db
-    .selectFrom('journalEntries')
-    .select(['id', 'date'])
-    .$if(Boolean(manual), (all) => all.where('sourceType', '=', sql.lit('entry')))
-    .$if(Boolean(account), (all) =>
-      all.where(sql<boolean>`${account} in (select account from journal_lines where entry_id = journal_entries.id)`),
-    );
-}
-
-export const listJournal: UseCase<'journal/list'> = async (ctx, { account, manual, search, ...input }) => {
+export const listJournal: UseCase<'journal/list'> = async (ctx, input) => {
   const { from = ALL_TIME.from, to = ALL_TIME.to } = input;
-  const matching = search ? await idsMatching(ctx, search) : [];
   const listed = ctx.db
-    .selectFrom(datedEntries(ctx, account, manual).as('dated'))
+    .selectFrom(await datedEntries(ctx, input))
     .select('id')
     .where('date', '>=', from)
     .where('date', '<=', to)
-    .$if(Boolean(search), (all) => all.where('id', '=', anyOf(matching)))
     .groupBy(['date', 'id']);
   const { rows, nextCursor } = await pageOfRows(listed, input, { by: ['date', 'id'], descending: true });
   return {

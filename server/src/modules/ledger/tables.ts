@@ -22,6 +22,7 @@ declare module '../../kernel/db/tables' {
       sourceId: string;
       reference: string;
       memo: string | null;
+      searchText: string | null;
       reversesId: string | null;
       userId: string;
       createdAt: string;

@@ -11,7 +11,8 @@ import { newId, upsertRows } from '../../kernel/db/rows';
 import type { UseCase } from '../../kernel/handlers';
 import { enqueue, type Job } from '../../kernel/jobs';
 import { notify } from '../notifications/notify';
-import { checkOwned, customerName, ownerName, titleOrCustomerHolds } from './own-records';
+import { searchDocuments } from '../parties/search-documents';
+import { checkOwned, customerName, ownerName } from './own-records';
 
 const m = {
   title: msg('Sắp đến hẹn với {customerName}', 'Coming up: {customerName}'),
@@ -21,17 +22,18 @@ const m = {
 const appointmentsOf = (ctx: CompanyCtx) =>
   ctx.db.selectFrom('appointments').selectAll().select([customerName, ownerName]);
 
-export const listAppointments: UseCase<'appointments/list'> = (
+export const listAppointments: UseCase<'appointments/list'> = async (
   ctx,
   { status, customerId, ownerId, descending, ...input },
 ) => {
   const { from = ALL_TIME.from, to = ALL_TIME.to } = input;
   const midnight = (date: string) => instantAt(date, '00:00', ctx.company.timeZone);
+  const { matches } = await searchDocuments(ctx, 'appointments', input.search);
   const rows = appointmentsOf(ctx)
     .where((eb) => eb.and({ status, customerId, ownerId }))
     .where('startsAt', '>=', midnight(from))
     .where('startsAt', '<', midnight(addDays(to, 1)))
-    .where(titleOrCustomerHolds(input.search));
+    .where(matches);
   return pageOfRows(rows, input, { by: ['startsAt', 'id'], descending });
 };
 

@@ -7,16 +7,21 @@ import type { Ctx } from '../../kernel/context';
 import { pageOfRows } from '../../kernel/db/page';
 import { newId, upsertRows } from '../../kernel/db/rows';
 import type { UseCase } from '../../kernel/handlers';
-import { checkOwned, customerName, ownerName, titleOrCustomerHolds } from './own-records';
+import { searchDocuments } from '../parties/search-documents';
+import { checkOwned, customerName, ownerName } from './own-records';
 
 const CARDS_IN_A_COLUMN = 30;
 
 const opportunitiesOf = (ctx: Ctx) => ctx.db.selectFrom('opportunities').selectAll().select([customerName, ownerName]);
 
-export const listOpportunities: UseCase<'opportunities/list'> = (ctx, { stage, customerId, ownerId, ...page }) => {
+export const listOpportunities: UseCase<'opportunities/list'> = async (
+  ctx,
+  { stage, customerId, ownerId, ...page },
+) => {
+  const { matches } = await searchDocuments(ctx, 'opportunities', page.search);
   const rows = opportunitiesOf(ctx)
     .where((eb) => eb.and({ stage, customerId, ownerId }))
-    .where(titleOrCustomerHolds(page.search));
+    .where(matches);
   return pageOfRows(rows, page, { by: ['movedAt', 'id'], descending: true });
 };
 

@@ -4,7 +4,7 @@ import { msg } from '@erp/domain/core/text';
 import { sql } from 'kysely';
 import type { Ctx } from '../../kernel/context';
 import { pageOfRows } from '../../kernel/db/page';
-import { foldsToWords, holdsWords } from '../../kernel/db/search';
+import { foldsToWords } from '../../kernel/db/search';
 import type { UseCase } from '../../kernel/handlers';
 import { activeStaff } from '../identity/administrators';
 import { getParty } from '../parties/read-parties';
@@ -24,11 +24,6 @@ const m = {
 /** Looked up for each row of a page, so that the page's own order decides the plan. */
 export const customerName = sql<string>`(select name from parties where id = customer_id)`.as('customerName');
 export const ownerName = sql<string>`(select full_name from users where id = owner_id)`.as('ownerName');
-
-export const titleOrCustomerHolds = (search?: string) =>
-  search
-    ? sql<boolean>`(${holdsWords('searchText', search)} or customer_id in (select id from parties where ${holdsWords('parties.searchText', search)}))`
-    : sql<boolean>`true`;
 
 export function requireOwnOrManager(ctx: Ctx, ownerId: string): void {
   if (ownerId !== ctx.user.id && !ctx.may(manages('sales'))) throw notAllowed(m.notOwn);
