@@ -6,7 +6,11 @@ const BUNDLED = ['@erp/domain', 'jose', 'kysely', 'uuid', 'zod'];
 
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: { main: 'main.ts', 'face-worker': 'adapters/faces/face-worker.ts' },
+  entryPoints: {
+    main: 'main.ts',
+    'face-worker': 'adapters/faces/face-worker.ts',
+    'sheet-worker': 'adapters/spreadsheets/sheet-worker.ts',
+  },
   outdir: 'dist',
   bundle: true,
   splitting: true,

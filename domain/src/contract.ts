@@ -12,6 +12,8 @@ import { ledgerContract } from './ledger/contract';
 import { reportsContract } from './reports/contract';
 import { financeContract } from './finance/contract';
 import { identityContract } from './identity/contract';
+import { exportsContract } from './exports/contract';
+import { importsContract } from './imports/contract';
 import { inventoryContract } from './inventory/contract';
 import { notificationsContract } from './notifications/contract';
 import { offlineContract } from './offline/contract';
@@ -32,6 +34,8 @@ export const contract = {
   ...reportsContract,
   ...financeContract,
   ...identityContract,
+  ...exportsContract,
+  ...importsContract,
   ...inventoryContract,
   ...notificationsContract,
   ...offlineContract,

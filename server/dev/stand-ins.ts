@@ -1,3 +1,4 @@
+import { sheetFiles } from '../adapters/spreadsheets/sheet-files';
 import type { Clock, FaceMatcher, FileStore, Mail, MailSender, Ports } from '../src/ports';
 import { SocketPush } from './socket-push';
 
@@ -66,6 +67,7 @@ export const createStandIns = (files: FileStore = new MemoryFiles(), faces: Face
     files,
     faces,
     push: new SocketPush(),
+    spreadsheets: sheetFiles,
   }) satisfies Ports;
 
 export type StandIns = ReturnType<typeof createStandIns>;

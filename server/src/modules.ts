@@ -15,6 +15,7 @@ import { invoiceApproval } from './modules/finance/invoice-approval';
 import { finance } from './modules/finance/module';
 import { budgetApproval } from './modules/finance/submit-budget';
 import { identity } from './modules/identity/module';
+import { imports } from './modules/imports/module';
 import { inventory } from './modules/inventory/module';
 import { notifications } from './modules/notifications/module';
 import { offline } from './modules/offline/module';
@@ -51,6 +52,7 @@ const modules = [
   reports,
   finance,
   identity(eraseLeavers),
+  imports(eraseLeavers),
   inventory,
   notifications,
   offline,

@@ -51,7 +51,31 @@ export interface FileStore {
   remove(name: string): Promise<void>;
 }
 
+/** A string is always text, so a code keeps its zeros and a name that starts with `=` is no formula. */
+export type Cell = string | number | { decimal: string } | { date: string; time?: string } | null | undefined;
+
+export interface Sheet {
+  name: string;
+  headings: string[];
+  rows: Cell[][];
+}
+
+/** As the file holds it: text is never taken for a number. An empty cell is an empty string. */
+export type ReadCell = string | number | { date: string } | { percent: number };
+
+export type SheetProblem =
+  { problem: 'unreadable' | 'notUtf8' | 'tooManyRows' | 'tooLarge' } | { problem: 'openQuote'; row: number };
+
+export type SheetReading = { sheets: { name: string; rows: ReadCell[][] }[] } | SheetProblem;
+
+export interface Spreadsheets {
+  read(bytes: Uint8Array, format: 'csv' | 'excel', maxRows: number): Promise<SheetReading>;
+  /** An .xlsx file. */
+  write(sheets: Sheet[]): Promise<Uint8Array>;
+}
+
 export interface Ports {
+  spreadsheets: Spreadsheets;
   clock: Clock;
   mail: MailSender;
   files: FileStore;

@@ -1,6 +1,6 @@
 import { read, utils } from '@e965/xlsx';
 import { expect, test } from 'vitest';
-import { writeWorkbook } from '../../src/kernel/documents/workbook';
+import { writeExcel } from '../../adapters/spreadsheets/write-excel';
 import { refusal, testServer } from '../support/test-server';
 import { factory, gps, inbox } from './support';
 
@@ -173,7 +173,7 @@ test('the timesheet adds up days, hours, night hours, approved overtime and leav
 
 test('a workbook keeps text as text, and dates and numbers as such', async () => {
   const row = ['00731', '=1+1', { date: '2027-03-08' }, { decimal: '2.75' }, { decimal: '123456789012.123456' }];
-  const { body } = await writeWorkbook('a', [{ name: 'A/B', headings: ['a', 'b', 'c', 'd', 'e'], rows: [row] }]);
+  const body = writeExcel([{ name: 'A/B', headings: ['a', 'b', 'c', 'd', 'e'], rows: [row] }]);
   const { A2, B2, C2, D2, E2 } = read(body).Sheets['A-B'];
   expect([A2, B2, C2, D2, E2].map(({ t, w, f }) => f ?? `${t} ${w}`)).toEqual([
     's 00731',

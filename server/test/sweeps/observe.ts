@@ -1,7 +1,8 @@
-import * as xlsx from '@e965/xlsx';
 import { operationOf } from '@erp/domain/contract';
+import { unzipSync } from 'fflate';
 import pdfMake from 'pdfmake';
 import { expect, vi } from 'vitest';
+import { sheetFiles } from '../../adapters/spreadsheets/sheet-files';
 import { openLive } from '../support/live-client';
 import { resend } from '../tour/tour';
 
@@ -14,12 +15,18 @@ vi.spyOn(pdfMake, 'createPdf').mockImplementation((definition) => ({
   getBuffer: async () => Buffer.from(JSON.stringify(definition)),
 }));
 
+// The same for workbooks, where it spares packing and unpacking thousands of them.
+vi.spyOn(sheetFiles, 'write').mockImplementation(async (sheets) => Buffer.from(JSON.stringify(sheets)));
+
 export function contentOf({ headers, rawPayload }) {
   const type = headers['content-type'];
-  if (/json|pdf/.test(type)) return JSON.parse(rawPayload);
-  if (type.includes('spreadsheet'))
-    return Object.values(xlsx.read(rawPayload).Sheets).map((sheet) =>
-      xlsx.utils.sheet_to_json(sheet, { header: 1, raw: false }),
+  if (/json|pdf|spreadsheet/.test(type)) return JSON.parse(rawPayload);
+  if (type === 'application/zip')
+    return Object.fromEntries(
+      Object.entries(unzipSync(rawPayload)).map(([name, bytes]) => [
+        name,
+        /\.(xlsx|xml)$/.test(name) ? Buffer.from(bytes).toString() : bytes.length,
+      ]),
     );
   return type.startsWith('text/') ? String(rawPayload) : `${type}, ${rawPayload.length} bytes`;
 }

@@ -5,6 +5,7 @@ import { CallFailed, Person } from '../../dev/people';
 import { tourAdmin, tourSetup } from './admin';
 import { tourAttendance } from './attendance';
 import { tourFinance } from './finance';
+import { tourImports } from './imports';
 import { tourInventory } from './inventory';
 import { tourProduction } from './production';
 import { tourRequests } from './requests';
@@ -21,6 +22,7 @@ const parts = [
   tourRequests,
   tourAttendance,
   tourFinance,
+  tourImports,
   tourAdmin,
 ];
 

@@ -4,8 +4,9 @@ import { weekdayLabels } from '@erp/domain/calendar/work-calendar';
 import { keysOf } from '@erp/domain/core/collections';
 import { addDays, daysBetween, monthOf, weekday } from '@erp/domain/core/dates';
 import { msg } from '@erp/domain/core/text';
-import { writeWorkbook, type Cell } from '../../kernel/documents/workbook';
+import { writeWorkbook } from '../../kernel/documents/workbook';
 import type { Handler } from '../../kernel/handlers';
+import type { Cell } from '../../ports';
 
 const m = {
   name: msg('Họ và tên', 'Name'),
@@ -13,7 +14,7 @@ const m = {
   byDay: msg('Giờ làm theo ngày', 'Hours by day'),
 };
 
-export const exportTimesheet: Handler<'attendance/exportTimesheet'> = async ({ read, language }, { month }) => {
+export const exportTimesheet: Handler<'attendance/exportTimesheet'> = async ({ read, language, ports }, { month }) => {
   const people: TimesheetRow[] = [];
   let cursor: string | null | undefined;
   while (cursor !== null) {
@@ -32,7 +33,7 @@ export const exportTimesheet: Handler<'attendance/exportTimesheet'> = async ({ r
   const figures = keysOf(timesheetFigureLabels);
   const title = `${timesheetLabel[language]} ${month}`;
 
-  return writeWorkbook(title, [
+  return writeWorkbook({ ports }, title, [
     sheet(
       title,
       figures.map((figure) => timesheetFigureLabels[figure][language]),

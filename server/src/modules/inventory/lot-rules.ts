@@ -43,7 +43,9 @@ export function tooLittle(item: StockedItem, most: Big, lot?: LotName) {
   return refused('insufficient_stock', text, { field: 'qty' });
 }
 
-export function requireOneSerial(item: StockedItem, isNamed: boolean, qty: string): void {
+type TrackedItem = Pick<StockedItem, 'name' | 'tracking'>;
+
+export function requireOneSerial(item: TrackedItem, isNamed: boolean, qty: string): void {
   if (item.tracking !== 'serial') return;
   if (!isNamed) throw refused('serial_required', m.needsSerial(item), { field: 'serialNo' });
   if (!Big(qty).eq(1)) throw refused('serial_quantity', m.oneAtATime, { field: 'qty' });
@@ -57,7 +59,7 @@ export function refuseDuplicateSerial(item: StockedItem, { serialNo }: Lot): voi
 }
 
 /** A lot from before the item's tracking was changed takes no more stock. */
-export function requireTracking(item: StockedItem, lot: LotName & { expiry?: string | null }): void {
+export function requireTracking(item: TrackedItem, lot: LotName & { expiry?: string | null }): void {
   const unused = { none: ['lotNo', 'serialNo', 'expiry'], lot: ['serialNo'], serial: [] } as const;
   const field = unused[item.tracking].find((key) => lot[key]);
   if (field) throw refused('not_tracked', m.untracked(item), { field });

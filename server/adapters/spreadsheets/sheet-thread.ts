@@ -1,0 +1,47 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+import { MINUTE } from '@erp/domain/core/dates';
+import type { Sheet, SheetReading, Spreadsheets } from '../../src/ports';
+import { sheetFiles } from './sheet-files';
+
+export type Task = { read: Parameters<Spreadsheets['read']> } | { write: Sheet[] };
+
+const LONGEST_TASK = MINUTE;
+const resourceLimits = { maxOldGenerationSizeMb: 640, maxYoungGenerationSizeMb: 16 };
+/** So few are written sooner than a thread starts. */
+const FEW_CELLS = 2000;
+
+/** Works on one file at a time, each in a thread of its own, whose memory goes back when it ends. */
+export function sheetThread(script: URL): Spreadsheets {
+  let queue: Promise<unknown> = Promise.resolve();
+
+  async function run(task: Task): Promise<unknown> {
+    const worker = new Worker(script, { workerData: task, execArgv: [], resourceLimits });
+    try {
+      return (await once(worker, 'message', { signal: AbortSignal.timeout(LONGEST_TASK) }))[0];
+    } finally {
+      await worker.terminate();
+    }
+  }
+
+  function inTurn<Result>(task: Task) {
+    const turn = queue.then(() => run(task));
+    queue = turn.then(
+      () => {},
+      () => {},
+    );
+    return turn as Promise<Result>;
+  }
+
+  return {
+    read: (...read) =>
+      inTurn<SheetReading>({ read }).catch((error: NodeJS.ErrnoException) => {
+        if (error.code === 'ERR_WORKER_OUT_OF_MEMORY' || error.code === 'ABORT_ERR') return { problem: 'tooLarge' };
+        throw error;
+      }),
+    write(sheets) {
+      const cells = sheets.reduce((count, { headings, rows }) => count + headings.length * rows.length, 0);
+      return cells <= FEW_CELLS ? sheetFiles.write(sheets) : inTurn({ write: sheets });
+    },
+  };
+}
