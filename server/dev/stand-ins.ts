@@ -69,5 +69,3 @@ export const createStandIns = (files: FileStore = new MemoryFiles(), faces: Face
     push: new SocketPush(),
     spreadsheets: sheetFiles,
   }) satisfies Ports;
-
-export type StandIns = ReturnType<typeof createStandIns>;

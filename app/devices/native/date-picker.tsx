@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import type { DatePickerProps } from '../../src/device';
 import { Button } from '../../src/ui/button';
@@ -12,38 +12,49 @@ function textOf(moment: Date, mode: DatePickerProps['mode']): string {
   return mode === 'date' ? local.slice(0, 10) : local.slice(11, 16);
 }
 
-export function DatePicker({ mode, value, onPick, onClose }: DatePickerProps) {
-  const language = useLanguage();
-  const [moment, setMoment] = useState(() =>
-    value ? new Date(mode === 'date' ? `${value}T12:00:00` : `2000-01-01T${value}:00`) : new Date(),
-  );
+const momentOf = ({ mode, value }: DatePickerProps) =>
+  value ? new Date(mode === 'date' ? `${value}T12:00:00` : `2000-01-01T${value}:00`) : new Date();
 
-  function pick(picked: Date) {
+/** Opened once, by call. As a component, the dialog would go back to its first date whenever the form rendered. */
+function AndroidDialog(props: DatePickerProps) {
+  const [opened] = useState(props);
+  useEffect(() => {
+    const { mode, onPick, onClose } = opened;
+    DateTimePickerAndroid.open({
+      mode,
+      value: momentOf(opened),
+      is24Hour: true,
+      onDismiss: onClose,
+      onValueChange(_, picked) {
+        onClose();
+        onPick(textOf(picked, mode));
+      },
+    });
+  }, [opened]);
+  return null;
+}
+
+function IosWheels(props: DatePickerProps) {
+  const { mode, onPick, onClose } = props;
+  const [moment, setMoment] = useState(() => momentOf(props));
+
+  function pick() {
     onClose();
-    onPick(textOf(picked, mode));
+    onPick(textOf(moment, mode));
   }
 
-  // Android's picker is a dialog with its own buttons. iOS's is only the wheels.
-  if (Platform.OS === 'android')
-    return (
-      <DateTimePicker
-        mode={mode}
-        value={moment}
-        is24Hour
-        onValueChange={(_, picked) => pick(picked)}
-        onDismiss={onClose}
-      />
-    );
   return (
     <Sheet title={words.choose} onClose={onClose}>
       <DateTimePicker
         mode={mode}
         value={moment}
         display="spinner"
-        locale={language}
+        locale={useLanguage()}
         onValueChange={(_, picked) => setMoment(picked)}
       />
-      <Button kind="main" label={words.choose} onPress={() => pick(moment)} />
+      <Button kind="main" label={words.choose} onPress={pick} />
     </Sheet>
   );
 }
+
+export const DatePicker = Platform.OS === 'android' ? AndroidDialog : IosWheels;

@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { useT, words, type Label } from './language';
 import { radius, space, themed, useLayout } from './theme';
+import { Toast, ToastContext } from './toast';
 import { Txt } from './txt';
 
 const useStyles = themed((colors) => ({
@@ -40,6 +41,8 @@ interface Props {
 /** Rises from the bottom of a phone, and is a dialog on wide screens. It is open while it is mounted. */
 export function Sheet({ title, onClose, holdsList, children }: Props) {
   const styles = useStyles();
+  const toast = use(ToastContext);
+  const [earlierToast] = useState(toast);
   const { hasSidebar } = useLayout();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -73,6 +76,7 @@ export function Sheet({ title, onClose, holdsList, children }: Props) {
             </ScrollView>
           )}
         </View>
+        {toast !== earlierToast && <Toast />}
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -19,7 +19,6 @@ export const shiftStateLabels = {
   forgotten: msg('Quên chấm ra', 'No clock-out'),
   void: msg('Không tính', 'Void'),
 };
-export type ShiftState = keyof typeof shiftStateLabels;
 
 const times = { startedAt: instant, endedAt: instant.nullable() };
 
