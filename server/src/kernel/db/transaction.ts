@@ -52,7 +52,8 @@ export async function inTransaction<Result>(
     try {
       return await client.query<unknown[]>({ name: statement.name, text, values, rowMode: 'array' });
     } catch (error) {
-      // Those that travelled with a failed statement say only that the transaction is aborted, and may be heard first.
+      // Statements that travelled with a failed one fail too. They wait, so that its own caller words the refusal.
+      if (firstError) await new Promise(setImmediate);
       throw (firstError ??= error);
     }
   }

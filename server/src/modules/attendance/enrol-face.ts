@@ -6,6 +6,7 @@ import { userLabel } from '@erp/domain/identity/entities';
 import type { Staged, UseCase } from '../../kernel/handlers';
 import { attachFiles, fileIdsOf } from '../files/attach';
 import { eraseFiles } from '../files/erase';
+import { getUser } from '../identity/read-users';
 import { matcherUnavailable, readPhoto, sealTemplate } from './match-face';
 import { requireViewer, takeTurn } from './team';
 
@@ -55,6 +56,7 @@ export const enrolFace: Staged<'users/enrollFace'> = {
 
 export const getEnrolment: UseCase<'face/get'> = async (ctx, { id }) => {
   if (!ctx.may(worksIn('admin'))) await requireViewer(ctx, id);
+  await getUser(ctx, { id });
   const enrolment = await ctx.db
     .selectFrom('faceEnrolments')
     .innerJoin('users', 'users.id', 'recordedBy')

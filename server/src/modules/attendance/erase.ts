@@ -6,6 +6,7 @@ import { anyOf } from '../../kernel/db/rows';
 import type { UseCase } from '../../kernel/handlers';
 import type { Job } from '../../kernel/jobs';
 import { eraseFiles } from '../files/erase';
+import { getUser } from '../identity/read-users';
 import { takeTurn } from './team';
 
 const PUNCH_PHOTOS_KEPT_FOR = 90 * DAY;
@@ -21,6 +22,7 @@ async function eraseFaceData(ctx: Ctx, userId: string) {
 
 export const withdrawConsent: UseCase<'users/eraseFace'> = async (ctx, { userId }) => {
   if (userId !== ctx.user.id && !ctx.may(worksIn('admin'))) throw notAllowed();
+  await getUser(ctx, { id: userId });
   await eraseFaceData(ctx, userId);
   return {};
 };

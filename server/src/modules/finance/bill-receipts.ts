@@ -53,6 +53,12 @@ export const describeReceipts = async (ctx: Ctx, moveIds: string[]) =>
       : [],
   );
 
+export async function requireReceipts(ctx: Ctx, choices: ReceiptChoice[]): Promise<void> {
+  const moveIds = choices.map((choice) => choice.moveId);
+  const described = await describeReceipts(ctx, moveIds);
+  for (const moveId of moveIds) found(described.get(moveId), m.line);
+}
+
 /** Locks a supplier's receipt lines, each of which must await a bill or, if `returned`, a credit note. */
 export async function lockUnbilled<Choice extends { moveId: string }>(
   ctx: Ctx,

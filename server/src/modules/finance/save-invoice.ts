@@ -12,7 +12,7 @@ import { withdrawApproval } from '../approvals/withdraw';
 import { attachFiles } from '../files/attach';
 import { requireCategory } from '../ledger/categories';
 import { getParty } from '../parties/read-parties';
-import { priceReceipts } from './bill-receipts';
+import { priceReceipts, requireReceipts } from './bill-receipts';
 import { lockInvoice, lockInvoiceIfAny, requireAuthorOrManager, requireFigures, requireStatus } from './locks';
 import { lockBillableRequest } from './post-bill';
 import { getInvoice } from './read-invoices';
@@ -55,6 +55,7 @@ async function saveDraft(ctx: Ctx, { id = newId(), ...changes }: Input<'invoices
     getParty(ctx, partyKindOf[draft.kind], draft.partyId),
     ctx.db.selectFrom('payments').select('id').where('id', '=', id).executeTakeFirst(),
     category && requireCategory(ctx, category),
+    requireReceipts(ctx, receipts),
   ]);
   // Bills and credit notes record what they cover under their ids, in one table.
   if (namesake) throw idTaken();

@@ -3,7 +3,7 @@ import { msg } from '@erp/domain/core/text';
 import { accountDraft, accountLabel } from '@erp/domain/ledger/accounts';
 import { documentAccounts } from '@erp/domain/ledger/journal';
 import type { CompanyCtx } from '../../kernel/context';
-import { pageOfRows } from '../../kernel/db/page';
+import { brokenCursor, pageOfRows } from '../../kernel/db/page';
 import { anyOf, guardedBy, newId, upsertRows } from '../../kernel/db/rows';
 import type { UseCase } from '../../kernel/handlers';
 import { namesHold } from './categories';
@@ -52,7 +52,8 @@ export async function vietnameseBanks() {
 }
 
 /** There are few enough for one page. */
-export const listBanks: UseCase<'banks/list'> = async (_ctx, { search }) => ({
-  rows: (await vietnameseBanks()).filter(({ shortName, name }) => namesHold(search, { code: shortName, name })),
-  nextCursor: null,
-});
+export const listBanks: UseCase<'banks/list'> = async (_ctx, { search, cursor }) => {
+  if (cursor) throw brokenCursor();
+  const rows = (await vietnameseBanks()).filter(({ shortName, name }) => namesHold(search, { code: shortName, name }));
+  return { rows, nextCursor: null };
+};
