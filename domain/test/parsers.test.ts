@@ -29,10 +29,10 @@ test('a number reads back as it is shown, in each language', () =>
   }));
 
 test('any text is no number, or an exact one with the digits that were written', () =>
-  holds(madeOf('1', '0', '250', '000', '.', ',', ' ', '\u00a0', '-', '+', 'e', '٣'), (text) => {
+  holds(madeOf('1', '0', '250', '000', '.', ',', ' ', '\u00a0', '-', '+', 'e', '٣', '²'), (text) => {
     for (const reading of readingsOf(text)) {
       expect(reading).toMatch(/^(?!-0$)-?\d+(\.\d+)?$/);
-      expect(significant(reading)).toBe(significant(text));
+      expect(significant(reading)).toBe(significant(text.replace(/e[-+]\d+/, '')));
     }
   }));
 

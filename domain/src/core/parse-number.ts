@@ -21,7 +21,8 @@ const withPlainSign = (text: string) =>
  */
 export function readNumber(text: string, mark: DecimalMark): string | undefined {
   const [, written = '', exponent = '0'] = /^(.*?)(?:e([-+]0?\d|\+10))?$/i.exec(withPlainSign(text)) ?? [];
-  if (!spellings[mark].test(written)) return undefined;
+  // Normalising makes plain digits of raised and circled ones, but 10² is not 102.
+  if (/[²³¹⁰-₉①-⓿]/.test(text) || !spellings[mark].test(written)) return undefined;
   const [whole = '', fraction] = written.split(mark);
   return Big(`${whole.replace(/[., ]/g, '')}.${fraction || '0'}e${exponent}`).toFixed();
 }
