@@ -12,6 +12,8 @@ export interface Driver {
   scan(opener: string, code: string): Promise<void>;
   /** Puts the device at a position, which it then finds with good accuracy. */
   standAt(position: { lat: number; lng: number }): Promise<void>;
+  /** Taps `opener`, and picks a file with this text in the system's chooser. */
+  chooseFile(opener: string, name: string, text: string): Promise<void>;
   setOffline(isOffline: boolean): Promise<void>;
   /** Closes the app and opens it again, on Home. */
   restart(): Promise<void>;

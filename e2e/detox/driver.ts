@@ -43,6 +43,7 @@ export function detoxDriver(network: { setOffline(isOffline: boolean): void }): 
       await tap('Find code');
     },
     standAt: ({ lat, lng }) => device.setLocation(lat, lng),
+    chooseFile: () => Promise.reject(new Error('Detox cannot reach the system’s file chooser')),
     setOffline: async (isOffline) => network.setOffline(isOffline),
     restart: () => launch(),
   };

@@ -17,7 +17,13 @@ import { useClient } from './use-client';
 /** False while another screen covers this one. Only screens in view subscribe. */
 export const InViewContext = createContext(true);
 
+export interface Asked {
+  name: QueryName;
+  input?: object;
+}
+
 export interface Read<Data> {
+  asked?: Asked;
   data?: Data;
   error: Error | null;
   isFetching: boolean;
@@ -77,7 +83,7 @@ export function useRead<Name extends QueryName>(name: Name, input: Input<Name> |
   const queryKey = [name, input];
   const enabled = useLive(name, queryKey, input, replaceData);
   const query = useQuery({ queryKey, enabled, queryFn: () => client.read(name, input as Input<Name>) });
-  return readOf(query, query.data);
+  return { ...readOf(query, query.data), asked: { name, input } };
 }
 
 export interface ListRead<Row> extends Read<Row[]> {
@@ -100,5 +106,5 @@ export function useList<Name extends ListName>(name: Name, input: Input<Name> | 
   });
   const rows = useMemo(() => query.data?.pages.flatMap((page) => page.rows), [query.data]);
   const loadMore = () => void (query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage());
-  return { ...readOf(query, rows), hasMore: query.hasNextPage, loadMore };
+  return { ...readOf(query, rows), asked: { name, input }, hasMore: query.hasNextPage, loadMore };
 }

@@ -4,6 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { use, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useList } from '../data/use-read';
+import { Button } from '../ui/button';
 import { present, type ColumnList, type Sorting } from '../ui/columns';
 import { DataList, type DataListProps } from '../ui/data-list';
 import { SearchBox } from '../ui/inputs/search-box';
@@ -16,6 +17,7 @@ import { PendingWrites, usePendingWrites } from './pending-writes';
 import type { Link } from './routes';
 import { ReadContext, Screen, type ScreenProps } from './screen';
 import { ScreenAt } from './screen-at';
+import { useExportTool, useImportTool } from './sheet-tools';
 import { HereContext, useGo } from './use-go';
 
 export const noMatches: EmptyProps = {
@@ -53,6 +55,8 @@ interface Props<Name extends ListName, Item>
   /** A filter is narrowing the list, so no rows does not mean that there are none. */
   isFiltered?: boolean;
   hasSearch?: boolean;
+  /** False where the screen has a fuller export of its own. */
+  hasExport?: boolean;
   /** Queued commands whose unsent entries belong at the top. */
   pending?: readonly QueuedName[];
   header?: ReactNode;
@@ -72,6 +76,8 @@ export function ListScreen<Name extends ListName>({
   filters,
   isFiltered,
   hasSearch = true,
+  hasExport = true,
+  tools = [],
   pending = [],
   header,
   wrapRow,
@@ -85,6 +91,8 @@ export function ListScreen<Name extends ListName>({
   const [search, setSearch] = useState<string>();
   const [sorting, setSorting] = useState<Sorting>();
   const list = useList(name, { ...input, ...sorting, search } as Input<Name>);
+  const exportTool = useExportTool(list.asked, screen.title);
+  const importTool = useImportTool(name);
   const hasPending = usePendingWrites(pending).length > 0;
 
   // Remembered, so that the pane stays when acting on its record takes the row out of the list.
@@ -120,7 +128,10 @@ export function ListScreen<Name extends ListName>({
   const whenNoRows = !list.data ? (
     <NotLoaded read={list} />
   ) : isBlank ? (
-    <Empty action={action} {...empty} />
+    <Empty action={action} {...empty}>
+      {empty.children}
+      {importTool && <Button {...importTool} />}
+    </Empty>
   ) : hasPending ? undefined : (
     <Empty {...noMatches} />
   );
@@ -128,7 +139,13 @@ export function ListScreen<Name extends ListName>({
   return (
     <View style={styles.sides}>
       <ReadContext value={list}>
-        <Screen {...screen} action={!isBlank && action} width="full" holdsList>
+        <Screen
+          {...screen}
+          tools={isBlank ? tools : [...tools, importTool, hasExport && exportTool]}
+          action={!isBlank && action}
+          width="full"
+          holdsList
+        >
           <View style={[styles.controls, hasSidebar && styles.controlsInLine]}>
             {hasSearch && (
               <View style={hasSidebar && styles.searchInLine}>

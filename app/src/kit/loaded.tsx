@@ -2,10 +2,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { isPassing } from '../data/transport';
-import type { Read } from '../data/use-read';
+import type { Asked, Read } from '../data/use-read';
 import { words, type Label } from '../ui/language';
 import { Empty, Skeleton } from '../ui/states';
 import { ReadContext, Screen, type ScreenProps } from './screen';
+import { useExportTool } from './sheet-tools';
 
 /** What stands in for data that has not come: a skeleton, or the error with a way to retry. */
 export function NotLoaded({ read: { error, isFetching, retry } }: { read: Read<unknown> }) {
@@ -49,12 +50,15 @@ export function Loaded<Data>({
 export function ReportScreen<Data>({
   read,
   controls,
+  exported = read.asked,
+  tools = [],
   children,
   ...screen
-}: Props<Data> & Omit<ScreenProps, 'children'> & { controls?: ReactNode }) {
+}: Props<Data> & Omit<ScreenProps, 'children'> & { controls?: ReactNode; exported?: Asked }) {
+  const exportTool = useExportTool(exported, screen.title);
   return (
     <ReadContext value={read}>
-      <Screen {...screen}>
+      <Screen {...screen} tools={[...tools, exportTool]}>
         {controls}
         {read.data === undefined ? <NotLoaded read={read} /> : children(read.data)}
       </Screen>

@@ -6,6 +6,7 @@ import { productionFeature } from '../features/production/feature';
 import { financeFeature } from '../features/finance/feature';
 import { homeFeature, moreFeature } from '../features/home/feature';
 import { identityFeature } from '../features/identity/feature';
+import { importsFeature } from '../features/imports/feature';
 import { inventoryFeature } from '../features/inventory/feature';
 import { notificationsFeature } from '../features/notifications/feature';
 import { offlineFeature } from '../features/offline/feature';
@@ -33,6 +34,7 @@ const all: Feature[] = [
   ledgerFeature,
   partiesFeature,
   identityFeature,
+  importsFeature,
   auditFeature,
 ];
 

@@ -50,10 +50,12 @@ export interface RowProps extends Press {
   iconTone?: Tone;
   /** Stands where the chevron would. */
   end?: ReactNode;
+  /** For a detail that must be read to its end. */
+  isUnclipped?: boolean;
 }
 
 /** A title, one line of detail, a figure and a status. */
-export function Row({ title, detail, figure, status, icon, iconTone, end, ...press }: RowProps) {
+export function Row({ title, detail, figure, status, icon, iconTone, end, isUnclipped, ...press }: RowProps) {
   const t = useT();
   const styles = useStyles();
   return (
@@ -62,7 +64,7 @@ export function Row({ title, detail, figure, status, icon, iconTone, end, ...pre
       <View style={styles.lead}>
         <Txt lines={3}>{title}</Txt>
         {!!detail && t(detail) !== '' && (
-          <Txt kind="detail" color="quiet" lines={3}>
+          <Txt kind="detail" color="quiet" lines={isUnclipped ? undefined : 3}>
             {detail}
           </Txt>
         )}

@@ -57,6 +57,10 @@ export function nativeDriver(phone): Driver {
       await tap(opener);
     },
     standAt: async (position) => void (phone.surroundings.position = { ...position, accuracyM: 10 }),
+    async chooseFile(opener, name, text) {
+      phone.surroundings.document = { name, contentType: 'application/octet-stream', bytes: Buffer.from(text) };
+      await tap(opener);
+    },
     setOffline: async (isOffline) => phone.setOffline(isOffline),
     async restart() {
       screen.unmount();

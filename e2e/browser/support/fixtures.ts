@@ -34,6 +34,10 @@ export function browserDriver(page: Page, film = ''): Driver {
       await page.context().grantPermissions(['geolocation']);
       await page.context().setGeolocation({ latitude: lat, longitude: lng, accuracy: 10 });
     },
+    async chooseFile(opener, name, text) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(opener)]);
+      await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(text) });
+    },
     async setOffline(isOffline) {
       await page.context().setOffline(isOffline);
     },

@@ -5,7 +5,7 @@ import { CallFailed } from '../../dev/people';
 export function workbook(sheets, bookType = 'xlsx') {
   const book = utils.book_new();
   for (const [name, rows] of Object.entries(sheets)) utils.book_append_sheet(book, utils.aoa_to_sheet(rows), name);
-  return write(book, { type: 'buffer', bookType });
+  return write(book, { type: 'buffer', bookType, bookSST: true, compression: true });
 }
 
 /** `content` is CSV text, the rows of a sheet, or a workbook. */

@@ -38,6 +38,7 @@ export default function TimesheetScreen(props: PropsOf<typeof routes.timesheet>)
       name="attendance/timesheet"
       input={{ month }}
       title={timesheetLabel}
+      hasExport={false}
       filters={<MonthStepper month={month} />}
       action={{
         label: m.export,

@@ -8,6 +8,7 @@ import { invoiceFields } from '@erp/domain/finance/fields';
 import { invoiceName, invoiceStatusLabels } from '@erp/domain/finance/invoices';
 import { seesFigures } from '@erp/domain/ledger/figures';
 import { partyLabels } from '@erp/domain/parties/entities';
+import FileCode from 'lucide-react-native/icons/file-code';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { match } from 'ts-pattern';
@@ -20,6 +21,7 @@ import { Chips } from '../../../ui/inputs/choices';
 import { joined, words, type Label } from '../../../ui/language';
 import { Inline } from '../../../ui/layout';
 import { space } from '../../../ui/theme';
+import { importRoutes, importWords } from '../../imports/routes';
 import { ledgerWords } from '../../ledger/routes';
 import { financeRoutes as routes, financeWords, kindIn, newInvoiceLabels, type InvoiceView } from '../routes';
 import { invoiceStatusOf } from './status';
@@ -64,6 +66,7 @@ export default function InvoicesScreen({ view = 'all', asOf, partyId, ...params 
       subtitle={
         filter.unpaidAt && joined(m.unpaidAt({ date: dateText(filter.unpaidAt) }), bucket && bucketLabels[bucket])
       }
+      tools={[kind === 'payable' && { label: importWords.eInvoice, icon: FileCode, ...go.to(importRoutes.eInvoice()) }]}
       action={{ label: newInvoiceLabels[kind], icon: Plus, ...go.to(routes.newInvoice({ kind, partyId })) }}
       filters={
         <Inline wrap style={{ columnGap: space(6) }}>

@@ -7,7 +7,9 @@ import type { Trace, TracedLot } from '@erp/domain/production/reports';
 import Factory from 'lucide-react-native/icons/factory';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Store from 'lucide-react-native/icons/store';
-import { Screen } from '../../../kit/screen';
+import { use } from 'react';
+import { ReadContext, Screen } from '../../../kit/screen';
+import { useExportTool } from '../../../kit/sheet-tools';
 import { useGo } from '../../../kit/use-go';
 import { joined } from '../../../ui/language';
 import { Columns, Stack } from '../../../ui/layout';
@@ -50,12 +52,13 @@ function StepRow({ step }: { step: Trace['batches'][number] }) {
 
 export function TraceResult({ trace: { lot, receipts, ingredients, batches, deliveries, inStock } }: { trace: Trace }) {
   const go = useGo();
+  const exportTool = useExportTool(use(ReadContext)?.asked, lotText(lot));
   return (
     <Screen
       title={lot.itemName}
       subtitle={lotText(lot)}
       width="dashboard"
-      tools={[{ label: m.another, icon: ScanBarcode, ...go.to(productionRoutes.trace()) }]}
+      tools={[{ label: m.another, icon: ScanBarcode, ...go.to(productionRoutes.trace()) }, exportTool]}
     >
       <Tiles>
         <Tile label={m.batchCount} icon={Factory} figure={countOf(batches.map((batch) => batch.orderId))} />

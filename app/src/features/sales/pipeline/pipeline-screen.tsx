@@ -87,6 +87,7 @@ export default function PipelineScreen({ whose }: { whose?: string }) {
   return (
     <ReportScreen
       read={read}
+      exported={{ name: 'opportunities/list', input: { ownerId } }}
       width="full"
       holdsList
       title={contract['opportunities/board'].title}
