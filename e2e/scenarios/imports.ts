@@ -37,7 +37,7 @@ export default [
       await app.chooseFile('Choose a file', 'hoa-don.xml', eInvoiceXml());
       await app.see('another company');
       await app.tap('Create a draft bill');
-      await app.see('Submit for approval');
+      await app.see('Discard draft');
       await app.see('hoa-don.xml');
     },
   },
