@@ -139,8 +139,10 @@ export async function simulateCompany(
     for (const { id, isWhole } of filed) if (!(await isWhole())) problems.push(`File ${id} did not survive`);
     // A server killed between a commit and its announcement leaves sockets behind until the next change, or for a minute.
     const [keeper] = company.staff.storekeeper;
-    await call(keeper, 'stock/move', { type: 'receipt', itemId: company.materials.at(-1).id, qty: '1' });
-    const pallets = await call(keeper, 'stock/byItem', { itemId: company.pallet.id });
+    const itemId = company.pallet.id;
+    for (const { id } of company.locations)
+      await call(keeper, 'stock/move', { type: 'transfer', itemId, qty: '1', toLocationId: id });
+    const pallets = await call(keeper, 'stock/byItem', { itemId });
 
     await withServer(databaseUrl, async (server) => {
       const rowsOf = async (query) => (await server.services.pool.query(query)).rows;

@@ -43,7 +43,7 @@ const m = {
   ),
 };
 
-const lineKinds: Record<string, EInvoice['lines'][number]['kind']> = { 2: 'promotion', 3: 'discount', 4: 'note' };
+const lineKinds: Record<number, EInvoice['lines'][number]['kind']> = { 2: 'promotion', 3: 'discount', 4: 'note' };
 
 function broken(path: string): never {
   throw unreadable(m.broken({ element: path.replace(/.*\//, '') }));
@@ -56,7 +56,7 @@ function numberAt(root: unknown, path: string): Big | undefined {
 }
 
 function readLine(line: unknown) {
-  const kind = lineKinds[textAt(line, 'TChat') ?? ''] ?? 'goods';
+  const kind = lineKinds[Number(textAt(line, 'TChat'))] ?? 'goods';
   // A discount is written with either sign.
   const signed = (figure?: Big) => (kind === 'discount' ? figure?.abs().neg() : figure);
   return {
