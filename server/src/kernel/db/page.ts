@@ -40,7 +40,8 @@ export async function pageOfRows<DB, Table extends keyof DB, Row>(
     cursor,
     page
       .select(sql<string>`to_json(${position})::text`.as('pagePosition'))
-      .limit(limit + 1)
+      // As a parameter it would have each page planned afresh. Rounded, it makes few different statements.
+      .limit(sql.lit(Math.ceil(limit / 25) * 25 + 1))
       .execute(),
   )) as (Row & { pagePosition: string })[];
 

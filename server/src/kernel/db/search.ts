@@ -49,5 +49,7 @@ export async function indexedSearch(
     select (select coalesce(json_agg(id), '[]') from ${someIds} found (id) having count(*) <= ${sql.lit(FEW)}) as ids
     from pg_class where oid = ${snakeCase(table)}::regclass and reltuples > ${walkedUpTo}`.execute(db);
   if (rows[0]?.ids) return { matches: isOneOf(table, [...rows[0].ids, ...alsoIds]) };
-  return { matches: alsoIds.length ? sql`(${holds} or ${sql.ref(`${table}.id`)} = any(${alsoIds}::uuid[]))` : holds };
+  const matches = alsoIds.length ? sql`${holds} or ${sql.ref(`${table}.id`)} = any(${alsoIds}::uuid[])` : holds;
+  // The planner cannot see into `coalesce`. So it expects many matches, and walks the list instead of sorting them.
+  return { matches: sql`coalesce(${matches}, false)` };
 }

@@ -9,11 +9,12 @@ import type { Ctx } from '../../kernel/context';
 import { newId } from '../../kernel/db/rows';
 import type { Outside, Staged } from '../../kernel/handlers';
 import { attachFiles, fileUsed } from '../files/attach';
-import { closeIfForgotten, isRunning } from './close-forgotten';
+import { closeOverdueShift, isRunning } from './close-forgotten';
 import { readPhoto, scorerFor } from './match-face';
 import { withMessage } from './read-punches';
 import { recordPunch } from './record-punch';
 import { saveShift } from './save-shift';
+import { takeTurn } from './team';
 import { ownSite } from './sites';
 import type { PunchRow } from './tables';
 
@@ -89,8 +90,8 @@ async function judgeFace(outside: Outside, input: Clocking): Promise<Verdict> {
 async function punch(ctx: Ctx, input: Clocking, faceVerdict?: Verdict) {
   const { kind, method, photoId } = input;
   const [id, userId] = [newId(), ctx.user.id];
-  await closeIfForgotten(ctx, userId);
-  const { site, running, at } = await admit(ctx, input);
+  await takeTurn(ctx, userId);
+  const [{ site, running, at }] = await Promise.all([admit(ctx, input), closeOverdueShift(ctx, userId)]);
   const verdict = faceVerdict ?? judgeGps(site, input);
   if (faceVerdict && photoId)
     await attachFiles(ctx, { refType: 'attendance', refId: id }, [photoId], { field: 'photoId' });

@@ -16,6 +16,11 @@ export const isRunning = (ctx: CompanyCtx) => sql<boolean>`(${isOpen} and not ${
 /** Takes the person's turn, and closes their shift if it has been open too long. */
 export async function closeIfForgotten(ctx: CompanyCtx, userId: string): Promise<void> {
   await takeTurn(ctx, userId);
+  await closeOverdueShift(ctx, userId);
+}
+
+/** For a caller that has taken the person's turn. */
+export async function closeOverdueShift(ctx: CompanyCtx, userId: string): Promise<void> {
   const shift = await ctx.db
     .updateTable('shifts')
     .set({ state: 'forgotten' })

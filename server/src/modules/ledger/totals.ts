@@ -60,9 +60,9 @@ function readTotals(ctx: CompanyCtx, { from, to }: Period, by?: Span) {
       .where('span', '=', span)
       .where('start', '>=', start)
       .where('start', '<', before);
-  const parts = part('day', from, monthsStart)
-    .unionAll(part('month', monthsStart, monthsEnd))
-    .unionAll(part('day', monthsEnd, end));
+  const parts = part('month', monthsStart, monthsEnd)
+    .$if(from < monthsStart, (months) => months.unionAll(part('day', from, monthsStart)))
+    .$if(monthsEnd < end, (months) => months.unionAll(part('day', monthsEnd, end)));
 
   return ctx.db
     .selectFrom(parts.as('parts'))
