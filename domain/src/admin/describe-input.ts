@@ -12,7 +12,7 @@ import {
   roleLabel,
   roleLabels,
 } from '../identity/roles';
-import { standardCategories } from '../ledger/accounts';
+import { standardCategoryName } from '../setup/standard-names';
 import { itemLabel, trackingLabels } from '../inventory/items';
 import { moveTypeLabels } from '../inventory/stock';
 import { partyLabels } from '../parties/entities';
@@ -82,8 +82,7 @@ function describeValue(key: string, value: unknown, schema: z.ZodType, lookups: 
   if (typeof value === 'boolean') return value ? m.yes : m.no;
   if (typeof value === 'number') return numberText(value);
   if (key === 'fieldRules') return listed((value as FieldRule[]).map((rule) => describeRule(rule, lookups.fields)));
-  const category = key === 'category' && Object.entries(standardCategories).find(([code]) => code === value);
-  if (category) return category[1];
+  if (key === 'category') return standardCategoryName(value) ?? String(value);
   const choices = choiceLabels[key];
   if (choices) return listed([value].flat().flatMap((choice) => choices[String(choice)] ?? []));
   if (Array.isArray(value)) return numberText(value.length);

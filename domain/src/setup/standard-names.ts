@@ -10,3 +10,7 @@ const byEnglish = new Map([...named, ...Object.values(standardCategories)].map((
  * read in each person's language, until the company renames them.
  */
 export const standardName = (name: string): Text => byEnglish.get(name) ?? { vi: name, en: name };
+
+/** Undefined for a category that the company added, whose code is its own word for it. */
+export const standardCategoryName = (code: unknown): Text | undefined =>
+  Object.entries(standardCategories).find(([each]) => each === code)?.[1];

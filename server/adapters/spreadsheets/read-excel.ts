@@ -39,7 +39,7 @@ function valueOf({ t: type, v: value, z: format = '' }: CellObject, dayZero: str
   if (type === 'e') return utils.format_cell({ t: type, v: value });
   if (typeof value !== 'number' || !Number.isFinite(value)) return String(value ?? '');
   // Past these digits a stored number holds only noise, which Excel never shows.
-  const shown = (number: number) => Number(number.toPrecision(EXCEL_DIGITS));
+  const shown = (number: number) => (Number.isInteger(number) ? number : Number(number.toPrecision(EXCEL_DIGITS)));
   const pattern = String(format);
   if (pattern === 'General') return shown(value);
   if (SSF.is_date(pattern) && value > 0 && value < 1e6) return { date: addDays(dayZero, Math.floor(value)) };
@@ -48,9 +48,13 @@ function valueOf({ t: type, v: value, z: format = '' }: CellObject, dayZero: str
 }
 
 function rowsOf(sheet: WorkSheet, dayZero: string): ReadCell[][] {
-  const rows = Array.from((sheet['!data'] ?? []) as (CellObject[] | undefined)[], (cells = []) =>
-    Array.from(cells.slice(0, MAX_COLUMNS), (cell?: CellObject) => (cell ? valueOf(cell, dayZero) : '')),
-  );
+  const data = (sheet['!data'] ?? []) as (CellObject[] | undefined)[];
+  const rows = Array.from(data, (cells = [], index) => {
+    // The library's cells take most of the memory, so each row is let go once it is read.
+    data[index] = undefined;
+    const values = Array.from(cells.slice(0, MAX_COLUMNS), (cell?: CellObject) => (cell ? valueOf(cell, dayZero) : ''));
+    return values.slice(0, values.findLastIndex((value) => value !== '') + 1);
+  });
   // Text merged down a column is true of each row. A figure is not: it would count again and again.
   for (const { s: start, e: end } of sheet['!merges'] ?? []) {
     const text = rows[start.r]?.[start.c];

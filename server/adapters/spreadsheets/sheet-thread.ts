@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { deserialize } from 'node:v8';
 import { Worker } from 'node:worker_threads';
 import { MINUTE } from '@erp/domain/core/dates';
 import type { Sheet, SheetReading, Spreadsheets } from '../../src/ports';
@@ -15,7 +16,7 @@ const FEW_CELLS = 2000;
 export function sheetThread(script: URL): Spreadsheets {
   let queue: Promise<unknown> = Promise.resolve();
 
-  async function run(task: Task): Promise<unknown> {
+  async function run(task: Task): Promise<Uint8Array> {
     const worker = new Worker(script, { workerData: task, execArgv: [], resourceLimits });
     try {
       return (await once(worker, 'message', { signal: AbortSignal.timeout(LONGEST_TASK) }))[0];
@@ -25,7 +26,7 @@ export function sheetThread(script: URL): Spreadsheets {
   }
 
   function inTurn<Result>(task: Task) {
-    const turn = queue.then(() => run(task));
+    const turn = queue.then(() => run(task)).then(deserialize);
     queue = turn.then(
       () => {},
       () => {},

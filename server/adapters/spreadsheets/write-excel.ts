@@ -1,5 +1,6 @@
 import { utils, write, type CellObject } from '@e965/xlsx';
 import { DAY } from '@erp/domain/core/dates';
+import { unzipSync, zipSync } from 'fflate';
 import { EXCEL_DAY_ZERO, EXCEL_DIGITS } from '../../src/kernel/documents/workbook';
 import type { Cell, Sheet } from '../../src/ports';
 
@@ -52,5 +53,6 @@ export function writeExcel(sheets: Sheet[]): Uint8Array {
     });
     utils.book_append_sheet(book, sheet, allowedName(name), true);
   }
-  return write(book, { type: 'buffer', bookType: 'xlsx', bookSST: true, compression: true }) as Buffer;
+  // The library's own packing leaves a large export too big to be imported again.
+  return zipSync(unzipSync(write(book, { type: 'buffer', bookType: 'xlsx', bookSST: true }) as Buffer), { level: 3 });
 }

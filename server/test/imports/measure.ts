@@ -9,10 +9,13 @@ import { workbook } from './files';
 // Imports a large workbook of each kind into the built server, while someone else keeps reading. Memory is Linux's count.
 const [count = 50_000, ...kinds] = process.argv.slice(2);
 
+/** With these, an item sheet is as wide as KiotViet's. */
+const UNREAD = ['Hàng hóa', 'Cà phê', 'Ban Mai', 'Dãy 1', 50, 1, 1, 1, 250, ...Array(10).fill('')];
+
 const files = {
   items: [
-    'Mã hàng,Tên hàng,ĐVT,Mã vạch,Giá bán,Giá vốn,Tồn tối thiểu,Nhóm',
-    (n) => [`S${n}`, `Cà phê loại ${n}`, 'kg', `89${n}`, 1000 + n, 500 + n, 5, 'Cà phê'],
+    'Mã hàng,Tên hàng,ĐVT,Mã vạch,Giá bán,Giá vốn,Tồn tối thiểu,' + UNREAD.map((_, index) => `Khác ${index}`),
+    (n) => [`S${n}`, `Cà phê loại ${n}`, 'kg', `89${n}`, 1000 + n, 500 + n, 5, ...UNREAD],
   ],
   customers: ['Mã,Tên,Địa chỉ,Điện thoại', (n) => [`K${n}`, `Quán số ${n}`, `${n} Lê Lợi, Huế`, `09${n}`]],
   staff: ['Email,Họ tên,Vai trò', (n) => [`nv${n}@test.example`, `Nhân viên ${n}`, 'Thủ kho']],

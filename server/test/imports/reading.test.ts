@@ -108,6 +108,17 @@ test('each error names its row, column and cause, and a file with errors commits
   expect(await rowsOf(admin, 'items/list')).toHaveLength(1);
 });
 
+test('a code that looks like a formatted number, and stock without a quantity, are pointed out', async () => {
+  const result = await preview(admin, 'openingStock', 'SKU;Lot;Qty\nLOT-1;1,201;5\nLOT-1;１２;5\nLOT-1;L3;');
+  expect(valuesOf(result)).toEqual(['LOT-1; 5; 1,201', 'LOT-1; 5; 12']);
+  expect(remarks(result.warnings)).toEqual(
+    expect.arrayContaining([
+      expect.stringMatching(/^2 Lot: “1,201” looks like/),
+      '4 Qty: LOT-1 has no quantity, so it is not imported.',
+    ]),
+  );
+});
+
 test('names that begin like a total are data', async () => {
   const { changes, skipped } = await preview(admin, 'customers', 'Tên khách hàng\nTổng công ty Chè\nCông\nTổng cộng');
   expect(changes.map(({ title }) => title)).toEqual(['Tổng công ty Chè', 'Công']);

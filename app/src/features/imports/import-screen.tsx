@@ -25,7 +25,8 @@ const m = {
   ),
   rows: msg('{shown} dòng dữ liệu', '{shown} rows of data'),
   oneRow: msg('1 dòng dữ liệu', '1 row of data'),
-  commit: msg('Nhập {count} mục', 'Import {count} records', 'Import 1 record'),
+  commit: msg('Nhập {shown} mục', 'Import {shown} records'),
+  commitOne: msg('Nhập 1 mục', 'Import 1 record'),
   answerFirst: msg('Hãy trả lời câu hỏi ở trên', 'Answer the question above'),
   chooseMended: msg('Chọn tệp đã sửa', 'Choose the mended file'),
   nothingNew: msg('Không có gì mới để nhập', 'Nothing new to import'),
@@ -71,7 +72,8 @@ export default function ImportScreen(params: PropsOf<typeof importRoutes.kind>) 
       // The company's records have changed since the preview.
       else if (result) await reading.readAgain(read.input);
     };
-    return { label: m.commit({ count: created + updated }), onPress: () => void commit() };
+    const count = created + updated;
+    return { label: count === 1 ? m.commitOne : m.commit({ shown: numberText(count) }), onPress: () => void commit() };
   }
 
   if (outcome) {

@@ -52,7 +52,12 @@ const under = (parents: Part, query: ListName, filter: string, naming?: { from: 
 
 const linesOf = (lines: string, title: Text, lead: string[], more: Layout = {}) => ({
   title,
-  layout: { ...more, lines, lead, only: true as const },
+  layout: {
+    ...more,
+    lines,
+    lead: [...lead, ...['sku', 'itemName', 'unit'].map((key) => `${lines}.${key}`)],
+    only: true as const,
+  },
 });
 
 const invoices = listed(

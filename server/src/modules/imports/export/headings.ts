@@ -14,7 +14,7 @@ const general = {
   value: msg('Giá trị', 'Value'),
   type: msg('Loại', 'Type'),
   kind: msg('Loại', 'Kind'),
-  record: msg('Loại', 'Type'),
+  record: msg('Chứng từ', 'Document'),
   status: msg('Trạng thái', 'Status'),
   state: msg('Trạng thái', 'Status'),
   active: msg('Đang hoạt động', 'Active'),

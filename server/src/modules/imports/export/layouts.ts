@@ -1,11 +1,12 @@
 import type { QueryName, RowOf } from '@erp/domain/contract';
 import { msg } from '@erp/domain/core/text';
 import { paymentTitle, type PaymentRow } from '@erp/domain/finance/payments';
+import { categoryLabel } from '@erp/domain/ledger/categories';
 import { productLabel } from '@erp/domain/production/boms';
 import { reasonText } from '@erp/domain/production/reasons';
 import { profitColumns } from '@erp/domain/reports/profit-and-loss';
 import { totalLabels } from '@erp/domain/sales/orders';
-import { standardName } from '@erp/domain/setup/standard-names';
+import { standardCategoryName, standardName } from '@erp/domain/setup/standard-names';
 import { bomSheet } from '../kinds/bom-columns';
 import { invoiceSheet } from '../kinds/invoice-columns';
 import { itemSheet, notTaxable } from '../kinds/item-columns';
@@ -69,7 +70,7 @@ export const layouts: Partial<Record<QueryName, Layout>> = {
   'staffDebts/list': { omit: ['category'] },
   'budgets/list': { omit: ['category'] },
   'budgets/ofMonth': { omit: ['lines.category'] },
-  'requests/list': { omit: ['category'] },
+  'requests/list': { headings: { category: categoryLabel }, words: { category: standardCategoryName } },
   'accounts/list': standardNames('name'),
   'expenseCategories/list': { ...standardNames('name'), omit: ['code'] },
   'roles/list': {

@@ -10,6 +10,7 @@ import { claimedTwice, disagrees } from './importer';
 import type { ItemKey } from './item-columns';
 
 const m = {
+  onlyLot: msg('Một lô khác của mặt hàng ở dòng trên.', 'Another lot of the item above.'),
   packTwice: msg('Quy cách “{name}” đã có ở dòng {row}.', 'The pack “{name}” is on row {row} too.'),
   asPack: msg(
     'Dòng này thành quy cách của {sku}. Mã, giá và tồn kho riêng của nó không được nhập.',
@@ -53,6 +54,7 @@ export async function groupItems(ctx: Ctx, rows: Row<ItemKey>[], review: Review<
     if (isPackRow(each)) return;
     const { row, values } = each;
     const { sku, packName, packQty = '1' } = values;
+    if (values.lotNo && !sku && !values.name) return review.skip(row, m.onlyLot);
     if (!sku) return review.missing(row, 'sku');
     const first = groups.get(keyOf(sku));
     if (first && !packName && packQty === '1')

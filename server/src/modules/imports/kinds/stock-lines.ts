@@ -9,7 +9,7 @@ import type { ItemRecord } from '../../inventory/tables';
 import { locationsOf } from '../../inventory/warehouses';
 import { forEachInBatches } from '../batches';
 import type { Review } from '../review';
-import { ifGiven, plain, type Row } from '../sheet/columns';
+import { ifGiven, type Row } from '../sheet/columns';
 import { itemFinder, unknownItem } from './find-items';
 import { finderOf, firstRows } from './importer';
 import type { StockKey } from './stock-columns';
@@ -23,6 +23,7 @@ export interface StockLine extends ReceiptLine {
 }
 
 const m = {
+  noQuantity: msg('{sku} không ghi số lượng, nên không được nhập.', '{sku} has no quantity, so it is not imported.'),
   pack: msg('Quy cách của {sku}: tồn kho đã tính ở dòng của mã đó.', 'A pack of {sku}, whose own row holds the stock.'),
   nothing: msg('{sku} không có tồn.', '{sku} has no stock.'),
   noPlace: msg(
@@ -90,13 +91,14 @@ export async function stockLines(ctx: Ctx, rows: Row<StockKey>[], review: Review
 
     if (!sku) return review.missing(row, 'sku');
     if (baseSku && baseSku !== sku) return review.skip(row, m.pack({ sku: baseSku }));
+    if (!values.qty && value === '0' && !review.isFaulty(row)) return review.warn(row, 'qty', m.noQuantity({ sku }));
     if (qty === '0' && value === '0' && !review.isFaulty(row)) return review.skip(row, m.nothing({ sku }));
     const item = findItem(sku);
     const locationId = locate({ row, section, values });
     if (!item) return review.error(row, 'sku', unknownItem({ sku }));
 
     const units = [{ name: item.unit, qty: '1' }, ...item.packs];
-    const factor = unit ? units.find(({ name }) => name === unit || plain(name) === plain(unit))?.qty : '1';
+    const factor = unit ? units.find(({ name }) => name.toLowerCase() === unit.toLowerCase())?.qty : '1';
     if (!factor) return review.error(row, 'unit', m.otherUnit({ sku, own: item.unit, unit: unit ?? '' }));
 
     // Odoo has one column for lots and serials.

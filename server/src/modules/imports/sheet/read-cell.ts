@@ -53,7 +53,8 @@ export function cellReader(column: Column, currency: Currency, readWritten: (tex
 
   const readText = (text: string) => (/[^\P{Cc}\t\r\n]/u.test(text) ? m.unprintable : text);
 
-  function readCode(text: string, cell: ReadCell): Reading {
+  function readCode(written: string, cell: ReadCell): Reading {
+    const text = written.replace(/[０-９]/g, (digit) => digit.normalize('NFKC'));
     if (typeof cell === 'object' && 'date' in cell) return m.madeDate;
     if (typeof cell === 'number' && cell >= 10 ** EXCEL_DIGITS) return m.lostDigits({ text: cell.toExponential(5) });
     return /^\d([.,]\d+)?e\+\d+$/i.test(text)

@@ -8,7 +8,14 @@ import { dates, numbersIn, waysShown, type Convention } from './conventions';
 import type { DataRow } from './data-rows';
 import { cellReader, type Reading } from './read-cell';
 
+/** "1,201", "1 201" or "1201.0". Such a code is kept as it is, since some companies do write theirs so. */
+const FORMATTED_NUMBER = /^[1-9]\d{0,2}([., ]\d{3})+$|^\d+[.,]0$/;
+
 const m = {
+  formatted: msg(
+    '“{text}” trông như mã bị Excel định dạng thành số, và sẽ được lưu đúng như vậy. Nếu sai, hãy định dạng cột là Text.',
+    '“{text}” looks like a code that Excel formatted as a number, and will be saved just so. If that is wrong, format the column as Text.',
+  ),
   question: msg('Trong tệp này, “{text}” nghĩa là gì?', 'What does “{text}” mean in this file?'),
   ambiguous: msg(
     '“{text}” có thể là {one} hoặc {other}. Hãy chọn cách đọc.',
@@ -77,5 +84,9 @@ export async function readValues<Key extends string>(
     }
     read.push({ row, values, section });
   });
+  for (const { key } of readers.filter(({ key }) => review.columns[key].type === 'code')) {
+    const doubtful = read.find(({ values }) => FORMATTED_NUMBER.test(values[key] ?? ''));
+    if (doubtful) review.warn(doubtful.row, key, m.formatted({ text: doubtful.values[key] ?? '' }));
+  }
   return read;
 }
