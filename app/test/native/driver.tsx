@@ -1,4 +1,4 @@
-import { configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import type { Driver } from '../../../e2e/driver';
@@ -17,6 +17,14 @@ async function last(describe, query) {
   return waitFor(found, { onTimeout: (error) => new Error(`${error.message}, which shows: ${shown().join(' | ')}`) });
 }
 
+function controlAround(element) {
+  if (!element) return [];
+  const { role, accessibilityState } = element.props;
+  if (typeof element.type !== 'string' || !/^(button|link|tab|radio|checkbox)$/.test(role))
+    return controlAround(element.parent);
+  return accessibilityState?.disabled ? [] : [element];
+}
+
 function raise(error) {
   throw error;
 }
@@ -30,13 +38,8 @@ export function nativeDriver(phone): Driver {
     );
 
   async function tap(label) {
-    const isNamed = (element) =>
-      element.props.accessibilityLabel === label || within(element).queryAllByText(label).length > 0;
-    fireEvent.press(
-      await last(`"${label}"`, () =>
-        screen.queryAllByRole(/^(button|link|tab|radio|checkbox)$/, { disabled: false }).filter(isNamed),
-      ),
-    );
+    const named = () => [...screen.queryAllByLabelText(label), ...screen.queryAllByText(label)];
+    fireEvent.press(await last(`"${label}"`, () => named().flatMap(controlAround)));
   }
 
   open();
