@@ -7,7 +7,7 @@ import { sheetFiles } from './sheet-files';
 
 export type Task = { read: Parameters<Spreadsheets['read']> } | { write: Sheet[] };
 
-const LONGEST_TASK = MINUTE;
+const LONGEST_TASK = 2 * MINUTE;
 const resourceLimits = { maxOldGenerationSizeMb: 640, maxYoungGenerationSizeMb: 16 };
 /** So few are written sooner than a thread starts. */
 const FEW_CELLS = 2000;
