@@ -17,6 +17,6 @@ export const cast = {
   salesRep: person('salesRep', 'Đặng Hoàng Nam', 'nam'),
   secondRep: person('salesRep', 'Huỳnh Ngọc Trâm', 'tram'),
   accountant: person('accountant', 'Bùi Thu Trang', 'trang'),
-  employee: person('employee', 'Y Khoa Niê', 'khoa'),
+  employee: person('employee', 'Lương Đăng Khoa', 'khoa'),
   administrator: person('administrator', 'Đỗ Anh Tuấn', 'tuan'),
 };
