@@ -12,7 +12,15 @@ import { unitCostOf } from './components';
 export const bomsOf = (ctx: CompanyCtx) =>
   ctx.db
     .selectFrom('boms')
-    .innerJoin('items', 'items.id', 'boms.productItemId')
+    // Looked up for each BOM. A plain join may read every item.
+    .crossJoinLateral((eb) =>
+      eb
+        .selectFrom('items')
+        .select(['items.id', 'items.name', 'items.archived', 'sku', 'unit', 'searchText'])
+        .whereRef('items.id', '=', 'boms.productItemId')
+        .limit(sql.lit(1))
+        .as('items'),
+    )
     .select([
       'boms.id',
       'productItemId',
