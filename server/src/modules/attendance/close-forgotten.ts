@@ -21,7 +21,8 @@ export async function closeIfForgotten(ctx: CompanyCtx, userId: string): Promise
 
 /** For a caller that has taken the person's turn. */
 export async function closeOverdueShift(ctx: CompanyCtx, userId: string): Promise<void> {
-  const shift = await ctx.db
+  const shift = await ctx
+    .dbAbout([userId])
     .updateTable('shifts')
     .set({ state: 'forgotten' })
     .where('userId', '=', userId)

@@ -45,6 +45,8 @@ export const getShift: UseCase<'shifts/get'> = async (ctx, { id }) => {
 };
 
 export const getToday: UseCase<'attendance/today'> = async (ctx) => {
+  // Everyone's Home follows this while everyone else clocks in.
+  ctx.dependsOnlyOn(['shifts', 'attendance'], [ctx.user.id]);
   const [site, enrolment, today, teamMember] = await Promise.all([
     ownSite(ctx),
     ctx.db.selectFrom('faceEnrolments').select('userId').where('userId', '=', ctx.user.id).executeTakeFirst(),

@@ -13,7 +13,7 @@ type NewPunch = Pick<PunchRow, 'id' | 'userId' | 'shiftId' | 'kind' | 'at' | 'me
 
 /** Stores a punch and, if it is in doubt, asks for a review. */
 export async function recordPunch(ctx: CompanyCtx, made: NewPunch) {
-  await insertRows(ctx.db, 'attendance', [{ ...made, result: resultOf(made.doubt) }]);
+  await insertRows(ctx.dbAbout([made.userId]), 'attendance', [{ ...made, result: resultOf(made.doubt) }]);
   const punch = await punchById(ctx, made.id);
   if (punch.result === 'review') {
     await notify(ctx, await reviewersOf(ctx, punch.userId), 'attendance', {

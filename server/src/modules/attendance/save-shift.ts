@@ -13,7 +13,7 @@ export async function saveShift(
   const { startedAt, endedAt } = shift;
   const { timeZone } = ctx.company;
   const worked = workedMinutes(startedAt, endedAt ?? startedAt, timeZone);
-  await upsertRows(ctx.db, 'shifts', [
+  await upsertRows(ctx.dbAbout([shift.userId]), 'shifts', [
     { ...shift, ...worked, date: dateIn(startedAt, timeZone), state: endedAt ? 'closed' : 'open' },
   ]);
 }
