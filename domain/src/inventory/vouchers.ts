@@ -67,8 +67,9 @@ export const voucherInput = z.discriminatedUnion('type', [
 ]);
 export type VoucherInput = z.infer<typeof voucherInput>;
 
-export const reversalInput = z.object({ id, note: anyVoucher.note, useReserved });
-export const supplierReturnInput = reversalInput.extend({
+const correction = z.object({ id, note: anyVoucher.note, useReserved });
+export const reversalInput = correction.extend({ despiteCount: z.boolean().optional() });
+export const supplierReturnInput = correction.extend({
   lines: linesOf(z.object({ moveId: id, qty: positiveQuantity })),
 });
 

@@ -150,7 +150,7 @@ export const productionContract = {
   'productionOrders/undoEntry': command({
     ...onOrder,
     title: msg('Hủy một lần ghi sản lượng', 'Undo an output entry'),
-    input: byId.extend({ entryId: id }),
+    input: byId.extend({ entryId: id, despiteCount: z.boolean().optional() }),
   }),
   'productionOrders/finish': command({
     ...onOrder,

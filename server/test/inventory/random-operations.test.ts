@@ -51,7 +51,7 @@ test.each([1, 2, 3])('random operations keep lots, moves and the ledger in agree
     issue: post('issue'),
     transfer: post('transfer'),
     count: post('count_adjust'),
-    reverse: () => admin.call('vouchers/reverse', { id: random.pick(posted.slice(-6)).id }),
+    reverse: () => admin.call('vouchers/reverse', { despiteCount: true, id: random.pick(posted.slice(-6)).id }),
     sendBack() {
       const { id, moves } = random.pick(posted.filter(({ number }) => number.startsWith('PN')).slice(-4));
       return admin.call('vouchers/returnToSupplier', {

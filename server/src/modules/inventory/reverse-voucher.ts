@@ -44,6 +44,10 @@ const m = {
     'Có phiếu gửi muộn đã được bù trừ với lần kiểm kê này. Hãy kiểm kê lại thay vì đảo phiếu.',
     'A move that arrived late has been set against this count. Count again instead of reversing it.',
   ),
+  countedSince: msg(
+    'Phiếu kiểm kê {number} đã điều chỉnh số hàng này, nên đảo phiếu sẽ sửa hai lần. Chỉ tiếp tục nếu bạn sẽ lập lại phiếu với đúng số lượng cũ.',
+    'Count {number} has corrected this stock since, so reversing would correct it twice. Go ahead only if you will enter the same quantities again.',
+  ),
   gone: msg(
     'Cần lấy lại {needed} {name}, nhưng ở vị trí đó chỉ còn {left}. Hãy đảo các phiếu sau nó trước.',
     'This would take back {needed} of {name}, but only {left} is still there. Reverse the later vouchers first.',
@@ -73,6 +77,25 @@ async function refuseIfOffset(ctx: Ctx, countId: string) {
     .where('late.originId', 'is', null)
     .executeTakeFirst();
   if (offset) throw refused('count_relied_on', m.reliedOn);
+}
+
+async function refuseIfCountedSince(ctx: Ctx, { voucher, moves }: OpenedVoucher) {
+  const count = await ctx.db
+    .selectFrom('stockMoves as move')
+    .innerJoin('stockMoves as counted', (join) =>
+      join.onRef('counted.lotId', '=', 'move.lotId').onRef('counted.at', '>=', 'move.at'),
+    )
+    .innerJoin('stockVouchers as count', 'count.id', 'counted.voucherId')
+    .leftJoin('stockVouchers as reversal', 'reversal.reversesId', 'count.id')
+    .select('count.number')
+    .where('move.id', '=', anyOf(moves.map((move) => move.id)))
+    .whereRef('counted.seq', '>', 'move.seq')
+    .where('counted.countedQty', 'is not', null)
+    .where('counted.qty', '<>', '0')
+    .where('count.id', '<>', voucher.id)
+    .where('reversal.id', 'is', null)
+    .executeTakeFirst();
+  if (count) throw refused('counted_since', m.countedSince(count), { confirm: 'despiteCount' });
 }
 
 async function requireReversible(ctx: Ctx, { voucher, moves }: OpenedVoucher) {
@@ -118,11 +141,13 @@ function undo(book: StockBook, move: OpenedVoucher['moves'][number]) {
 }
 
 /** A reversal stays with the order that its voucher belongs to. */
-export function postReversal(
+export async function postReversal(
   ctx: Ctx,
-  { voucher, moves, book }: OpenedVoucher,
-  { note, useReserved }: Omit<Input<'vouchers/reverse'>, 'id'>,
+  opened: OpenedVoucher,
+  { note, useReserved, despiteCount }: Omit<Input<'vouchers/reverse'>, 'id'>,
 ) {
+  if (!despiteCount) await refuseIfCountedSince(ctx, opened);
+  const { voucher, moves, book } = opened;
   const undone = mindingReserved(book, useReserved, () => [...moves].reverse().map((move) => undo(book, move)));
   for (const { item, lot } of undone) refuseDuplicateSerial(item, lot);
   const { id, purpose, partyId, sourceType, sourceId } = voucher;

@@ -83,14 +83,14 @@ export const recordOutput: UseCase<'productionOrders/record'> = async (ctx, inpu
 };
 
 /** It keeps the entry's date, so that the scrap report of that day is mended too. */
-export const undoEntry: UseCase<'productionOrders/undoEntry'> = async (ctx, { id, entryId }) => {
+export const undoEntry: UseCase<'productionOrders/undoEntry'> = async (ctx, { id, entryId, despiteCount }) => {
   const order = await startedOrder(ctx, id);
   const entry = found(await entriesOf(ctx, id).where('id', '=', entryId).executeTakeFirst(), m.entry);
   if (entry.userId !== ctx.user.id && !ctx.may(manages('production'))) throw notAllowed(m.notYours);
   if (entry.isUndone) throw refused('already_undone', m.undone);
 
   const reversal = entry.voucherId
-    ? await postReversal(ctx, await openVoucher(ctx, entry.voucherId), { useReserved: true })
+    ? await postReversal(ctx, await openVoucher(ctx, entry.voucherId), { useReserved: true, despiteCount })
     : undefined;
   return addEntry(ctx, order, {
     goodQty: decimal(Big(0).minus(entry.goodQty)),
