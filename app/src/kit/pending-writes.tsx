@@ -4,10 +4,8 @@ import { mentions, type OutboxEntry } from '../data/outbox-entry';
 import { useOutboxEntries } from '../data/use-client';
 import { Group } from '../ui/group';
 import { Row, type RowProps } from '../ui/row';
-import { route } from './routes';
+import { outboxRoute } from './shared-routes';
 import { useGo } from './use-go';
-
-export const outboxRoute = route('Outbox', 'outbox');
 
 export const outboxLabels = {
   waiting: msg('Chờ gửi', 'Waiting to send'),

@@ -7,11 +7,9 @@ import Upload from 'lucide-react-native/icons/upload';
 import { useMember } from '../data/use-client';
 import type { Asked } from '../data/use-read';
 import { useT, type Label } from '../ui/language';
-import { route } from './routes';
+import { importRoute } from './shared-routes';
 import { useDownload } from './use-command';
 import { useGo } from './use-go';
-
-export const importRoute = route<{ kind: string }>('Import', 'import/:kind');
 
 const importLabel = msg('Nhập từ Excel', 'Import');
 

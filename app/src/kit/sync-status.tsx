@@ -9,7 +9,8 @@ import { joined } from '../ui/language';
 import { Inline } from '../ui/layout';
 import { size, space } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
-import { outboxLabels, outboxRoute } from './pending-writes';
+import { outboxLabels } from './pending-writes';
+import { outboxRoute } from './shared-routes';
 import { useFormat } from './use-format';
 import { useGo } from './use-go';
 

@@ -43,7 +43,8 @@ async function leaksOf(fields, { byChanging }) {
       ),
     );
   }
-  return [...new Set(leaks)];
+  // The size of a photo is told only to the person who has just sent it.
+  return [...new Set(leaks)].filter((leak) => leak !== 'files/upload .size follows it');
 }
 
 const isFreeText = (name) => String(valuesOf(name)[0]).startsWith('planted in');

@@ -1,6 +1,6 @@
 import { msg } from '@erp/domain/core/text';
 import { route } from '../../kit/routes';
-import { importRoute } from '../../kit/sheet-tools';
+import { importRoute } from '../../kit/shared-routes';
 
 export const importRoutes = {
   all: route('ImportAndExport', 'import'),

@@ -1,4 +1,4 @@
-import { outboxRoute } from '../../kit/pending-writes';
+import { outboxRoute } from '../../kit/shared-routes';
 import { inSlot, screen, type Feature } from '../../kit/routes';
 
 export const offlineFeature: Feature = {

@@ -2,7 +2,7 @@ import { msg } from '@erp/domain/core/text';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { useStore } from 'zustand';
 import { useClient } from '../../data/use-client';
-import { outboxRoute } from '../../kit/pending-writes';
+import { outboxRoute } from '../../kit/shared-routes';
 import { useFormat } from '../../kit/use-format';
 import { useGo } from '../../kit/use-go';
 import { Group } from '../../ui/group';
