@@ -11,6 +11,8 @@ export default defineConfig({
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
+    // Installing the whole app is most of a short test's work, so only those that go offline allow it.
+    serviceWorkers: 'block',
     locale: 'en-GB',
     permissions: ['camera'],
     actionTimeout: 20_000,

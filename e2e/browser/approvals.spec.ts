@@ -9,6 +9,8 @@ async function choosePhoto(page, app, buffer) {
   await chooser.setFiles({ name: 'receipt.jpg', mimeType: 'image/jpeg', buffer });
 }
 
+test.use({ serviceWorkers: 'allow' });
+
 test('a long swipe approves or asks for a reason, and a short one does nothing', async ({ app, page, world }) => {
   const { admin, hire } = await world.company();
   const people = [await hire('Employee', { fullName: 'Khoa' }), await hire('Employee', { fullName: 'Hoa' })];

@@ -6,8 +6,6 @@ import startStage from '../stage.cjs';
 import { World } from '../world';
 import { browserDriver, test } from './support/fixtures';
 
-test.use({ serviceWorkers: 'block' });
-
 test('a screen that crashes offers a way back, and Sentry learns the company but nothing personal', async ({
   page,
 }) => {

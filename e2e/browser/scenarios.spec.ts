@@ -3,5 +3,10 @@ import { test } from './support/fixtures';
 
 for (const file of readdirSync(new URL('../scenarios', import.meta.url))) {
   const { default: scenarios } = await import(`../scenarios/${file}`);
-  for (const { name, run } of scenarios) test(name, ({ app, world }) => run(app, world));
+  for (const { name, run } of scenarios) {
+    test.describe(() => {
+      if (String(run).includes('setOffline')) test.use({ serviceWorkers: 'allow' });
+      test(name, ({ app, world }) => run(app, world));
+    });
+  }
 }

@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 import { browserDriver, test } from './support/fixtures';
 
+test.use({ serviceWorkers: 'allow' });
+
 test('a second window sees stock fall without reloading, and follows a sign-out', async ({ app, world, context }) => {
   const { admin, stock } = await world.company();
   const item = await stock({ minStock: '10' }, 12);

@@ -11,6 +11,7 @@ import { Screen } from './screen';
 import { HereContext, useGo } from './use-go';
 
 const m = {
+  notOpened: msg('Không mở được', 'Not available'),
   crashed: msg('Màn hình này gặp lỗi', 'This screen ran into a problem'),
   safe: msg(
     'Những gì đã lưu vẫn còn nguyên. Hãy thử lại hoặc quay lại.',
@@ -46,7 +47,13 @@ function WhenLoaded({ code, fallback, children }: { code: unknown; fallback?: Re
   return <Suspense fallback={fallback}>{isStarted ? children : fallback}</Suspense>;
 }
 
-const untitled = (content: ReactNode) => <Screen title="">{content}</Screen>;
+const loading = (
+  <Screen title="">
+    <Skeleton />
+  </Screen>
+);
+
+const notOpened = (content: ReactNode) => <Screen title={m.notOpened}>{content}</Screen>;
 
 /** The screen that a link names, whether it fills the window or a pane. */
 export function ScreenAt({ link, closePane }: { link: Link; closePane?: () => void }) {
@@ -57,7 +64,7 @@ export function ScreenAt({ link, closePane }: { link: Link; closePane?: () => vo
     <HereContext value={here}>
       <CrashGuard
         fallback={(retry) =>
-          untitled(
+          notOpened(
             <Empty
               icon={TriangleAlert}
               tone="bad"
@@ -68,11 +75,11 @@ export function ScreenAt({ link, closePane }: { link: Link; closePane?: () => vo
           )
         }
       >
-        <WhenLoaded code={entry} fallback={untitled(<Skeleton />)}>
+        <WhenLoaded code={entry} fallback={loading}>
           {entry && mayOpen(link) ? (
             <entry.Component {...link.params} />
           ) : (
-            untitled(<Empty icon={Lock} tone="quiet" title={m.closed} detail={m.ask} />)
+            notOpened(<Empty icon={Lock} tone="quiet" title={m.closed} detail={m.ask} />)
           )}
         </WhenLoaded>
       </CrashGuard>
