@@ -7,8 +7,9 @@ import { isPassingFault } from '@erp/domain/core/wire';
 import type { Changes } from './changes';
 import type { Pipeline, Request } from './pipeline';
 
-/** Between rounds, so that a burst of writes costs one run. */
-const PAUSE_MS = 40;
+/** After a subscription has run again, so that a burst of writes costs it one more run. */
+const REST_MS = 200;
+const BETWEEN_ROUNDS_MS = 10;
 /** Of the pool's ten connections, so that requests keep flowing. */
 const RUNS_AT_ONCE = 4;
 /** Covers what no change announces: the date turning, or a process that died between its commit and its NOTIFY. */
@@ -34,6 +35,7 @@ interface State {
   changedMeanwhile?: Set<string>;
   digest?: string;
   dueAt: number;
+  restsUntil: number;
 }
 
 /** A subscription is a query that runs again when something that it read has changed. */
@@ -54,7 +56,7 @@ export class LiveQueries {
   }
 
   subscribe(subscriber: Subscriber): () => void {
-    const state: State = { subscriber, topics: new Set(), dueAt: Infinity };
+    const state: State = { subscriber, topics: new Set(), dueAt: Infinity, restsUntil: 0 };
     this.states.add(state);
     void this.runShared([state]);
     return () => {
@@ -86,13 +88,18 @@ export class LiveQueries {
     if (this.isRunning) return;
     this.isRunning = true;
     while (this.stale.size) {
-      const groups = [...groupBy(this.stale, shareKeyOf).values()];
-      this.stale = new Set();
+      const now = performance.now();
+      const rested = [...this.stale].filter((state) => state.restsUntil <= now);
+      for (const state of rested) {
+        this.stale.delete(state);
+        state.restsUntil = now + REST_MS;
+      }
+      const groups = [...groupBy(rested, shareKeyOf).values()];
       const runner = async () => {
         for (let group = groups.shift(); group; group = groups.shift()) await this.runShared(group);
       };
       await Promise.all(Array.from({ length: RUNS_AT_ONCE }, runner));
-      await sleep(PAUSE_MS);
+      await sleep(BETWEEN_ROUNDS_MS);
     }
     this.isRunning = false;
   }
