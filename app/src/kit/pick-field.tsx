@@ -51,10 +51,10 @@ export function PickBox<Name extends ListName>({
   const known = picked && keyOf(picked) === value ? picked : undefined;
   const row = useRowOf(source, known ? undefined : (value ?? undefined)) ?? known;
 
-  const closingThen = (next?: () => void) => () => {
+  function clear() {
     setOpen(false);
-    next?.();
-  };
+    onChange(null);
+  }
 
   function pick(chosen: RowOf<Name>) {
     setPicked(chosen);
@@ -70,11 +70,8 @@ export function PickBox<Name extends ListName>({
         onPress={() => setOpen(true)}
       />
       {isOpen && (
-        <Picker title={label} source={source} onPick={pick} onClose={closingThen()}>
-          {extra && <Button {...extra} onPress={closingThen(extra.onPress)} />}
-          {placeholder !== undefined && !!value && (
-            <Button label={words.clear} onPress={closingThen(() => onChange(null))} />
-          )}
+        <Picker title={label} source={source} onPick={pick} onClose={() => setOpen(false)} extra={extra}>
+          {placeholder !== undefined && !!value && <Button label={words.clear} onPress={clear} />}
         </Picker>
       )}
     </>

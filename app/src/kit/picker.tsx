@@ -1,6 +1,9 @@
 import type { Input, ListName, RowOf } from '@erp/domain/contract';
+import { msg } from '@erp/domain/core/text';
+import Inbox from 'lucide-react-native/icons/inbox';
 import { useState, type ReactNode } from 'react';
 import { useList } from '../data/use-read';
+import { Button, type Action } from '../ui/button';
 import { present, type ColumnList } from '../ui/columns';
 import { DataList } from '../ui/data-list';
 import { SearchBox } from '../ui/inputs/search-box';
@@ -11,6 +14,8 @@ import { Empty } from '../ui/states';
 import { space, useLayout } from '../ui/theme';
 import { idOf, noMatches } from './list-screen';
 import { NotLoaded } from './loaded';
+
+const nothingYet = { icon: Inbox, title: msg('Chưa có gì để chọn', 'Nothing to choose from yet') };
 
 /** Which records can be picked, and how each is shown. */
 export interface Source<Name extends ListName> {
@@ -26,7 +31,9 @@ interface Props<Name extends ListName> {
   source: Source<Name>;
   onPick: (row: RowOf<Name>) => void;
   onClose: () => void;
-  /** Buttons under the search box, as to make a new record. */
+  /** A button that closes the list, as to make a new record. */
+  extra?: Action | false;
+  /** More controls under the search box. */
   children?: ReactNode;
 }
 
@@ -35,27 +42,29 @@ export function Picker<Name extends ListName>({
   source: { list, input, columns, keyOf = idOf },
   onPick,
   onClose,
+  extra,
   children,
 }: Props<Name>) {
   const [search, setSearch] = useState<string>();
   const rows = useList(list, { ...input, search } as Input<Name>);
-  const pick = (row: RowOf<Name>) => {
+  const closingThen = (next?: () => void) => () => {
     onClose();
-    onPick(row);
+    next?.();
   };
   return (
     <Sheet title={title} onClose={onClose} holdsList>
       <Stack gap={2} style={{ paddingHorizontal: space(4), paddingBottom: space(3) }}>
         <SearchBox onSearch={setSearch} autoFocus={useLayout().hasSidebar} />
+        {extra && <Button {...extra} onPress={closingThen(extra.onPress)} />}
         {children}
       </Stack>
       <DataList
         items={rows.data ?? []}
         columns={present(columns)}
         keyOf={keyOf}
-        pressOf={(row) => ({ onPress: () => pick(row) })}
+        pressOf={(row) => ({ onPress: closingThen(() => onPick(row)) })}
         onEndReached={rows.loadMore}
-        empty={rows.data ? <Empty {...noMatches} /> : <NotLoaded read={rows} />}
+        empty={rows.data ? <Empty {...(search ? noMatches : nothingYet)} /> : <NotLoaded read={rows} />}
       />
     </Sheet>
   );

@@ -73,6 +73,7 @@ export interface MenuEntry {
 
 /** The places where a feature adds something to a screen that is not its own. */
 export type SlotName =
+  | 'homeTop'
   | 'homeActions'
   | 'homeFigures'
   | 'homeSections'
