@@ -34,7 +34,10 @@ export const adminFeature: Feature = {
     { group: 'admin', label: roleLabels.fieldRules, icon: EyeOff, to: routes.fieldRules() },
     { group: 'admin', label: adminWords.thresholds, icon: Gauge, to: routes.thresholds() },
   ],
-  slots: [inSlot('homeSections', 0, admin, () => import('./first-steps'))],
+  slots: [
+    inSlot('homeTop', 0, admin, () => import('./first-steps-on-top')),
+    inSlot('homeSections', 0, admin, () => import('./first-steps')),
+  ],
   records: { user: routes.user },
 };
 

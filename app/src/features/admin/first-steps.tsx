@@ -18,16 +18,22 @@ const steps = {
   },
   people: { title: msg('Mời đồng nghiệp', 'Invite your colleagues'), link: adminRoutes.users() },
   items: { title: msg('Thêm hàng hóa', 'Add your items'), link: inventoryRoutes.items() },
-  stock: { title: msg('Nhập số hàng đang có', 'Enter the stock you hold'), link: inventoryRoutes.scan() },
+  stock: {
+    title: msg('Nhập số hàng đang có', 'Enter the stock you hold'),
+    link: inventoryRoutes.newVoucher({ type: 'receipt', purpose: 'opening' }),
+  },
   customers: { title: msg('Thêm khách hàng', 'Add your customers'), link: partyRoutes.customer.list() },
 };
 
 const doneLabel = msg('Đã xong', 'Done');
 
-export default function FirstSteps() {
+/** The list leads Home until one step is left, which a company may never need. It then moves under the figures. */
+export function StepList({ isOnTop }: { isOnTop: boolean }) {
   const go = useGo();
   const done = useRead('company/firstSteps', {}).data;
-  if (!done || Object.values(done).every(Boolean)) return null;
+  const left = keysOf(steps).filter((step) => !done?.[step]).length;
+  const belongsOnTop = left > 1;
+  if (!done || !left || isOnTop !== belongsOnTop) return null;
   return (
     <Group title={contract['company/firstSteps'].title}>
       {keysOf(steps).map((step) => (
@@ -41,4 +47,8 @@ export default function FirstSteps() {
       ))}
     </Group>
   );
+}
+
+export default function FirstSteps() {
+  return <StepList isOnTop={false} />;
 }

@@ -26,7 +26,7 @@ import { useIsApprover, useWaiting } from './use-waiting';
 const SwipeRow = lazy(() => import('../../ui/swipe-row'));
 
 const m = {
-  swipe: msg('Vuốt phải để duyệt, trái để từ chối', 'Swipe right to approve, left to reject'),
+  swipe: msg('Vuốt để duyệt hoặc từ chối', 'Swipe to approve or reject'),
   empty: msg('Không còn gì chờ bạn duyệt', 'Nothing is waiting for you'),
   emptyDetail: msg('Yêu cầu mới sẽ hiện ngay ở đây.', 'New requests show here as they are sent.'),
 };

@@ -54,7 +54,7 @@ export function useApprovalList(type: ApprovalType | undefined) {
     {
       as: 'figure',
       label: words.amount,
-      width: 1.5,
+      width: 2,
       value: (row) => format.money(row.amount),
       total: (rows) => format.money(sumMoney(rows.map((row) => row.amount ?? 0)) || null),
     },

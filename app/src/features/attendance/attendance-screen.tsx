@@ -1,6 +1,7 @@
 import type { Output } from '@erp/domain/contract';
 import { msg } from '@erp/domain/core/text';
 import Clock from 'lucide-react-native/icons/clock';
+import { useMember } from '../../data/use-client';
 import { useRead } from '../../data/use-read';
 import { Loaded } from '../../kit/loaded';
 import type { PropsOf } from '../../kit/routes';
@@ -13,6 +14,7 @@ import { Group } from '../../ui/group';
 import { IconTile } from '../../ui/icon';
 import { Inline, Stack } from '../../ui/layout';
 import { Txt } from '../../ui/txt';
+import { adminRoutes } from '../admin/routes';
 import { dayText } from './labels';
 import { MonthHistory } from './month-history';
 import { useMonth } from './month-stepper';
@@ -27,6 +29,7 @@ const m = {
     'Hãy đề nghị quản trị viên gán nơi làm việc cho bạn để chấm công.',
     'To clock in, ask your administrator to assign you one.',
   ),
+  chooseMine: msg('Chọn nơi làm việc của tôi', 'Choose my work site'),
   assign: msg(
     'Hãy thêm nơi làm việc, rồi chọn nó trong hồ sơ của từng người dùng.',
     'Add a work site, then choose it on each user’s page.',
@@ -34,11 +37,14 @@ const m = {
 };
 
 function NoSite() {
-  const toSites = useGo().to(routes.sites());
+  const go = useGo();
+  const toSites = go.to(routes.sites());
+  const toMyPage = go.to(adminRoutes.editUser({ id: useMember().user.id }));
   return (
     <Banner tone="warning" label={m.noSite}>
       <Txt>{toSites.onPress ? m.assign : m.ask}</Txt>
       {toSites.onPress && <Button kind="plain" label={attendanceWords.sites} {...toSites} />}
+      {toMyPage.onPress && <Button kind="plain" label={m.chooseMine} {...toMyPage} />}
     </Banner>
   );
 }

@@ -41,6 +41,7 @@ export default function HomeScreen() {
           },
         ]}
       >
+        <Slot name="homeTop" />
         {slots.map((slot) => (
           <Tiles key={slot}>
             <Slot name={slot} />

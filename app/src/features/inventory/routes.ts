@@ -13,7 +13,7 @@ export const inventoryRoutes = {
   lot: route<{ itemId: string; id: string }>('Lot', 'items/:itemId/lots/:id'),
   scan: route('Scan', 'scan'),
   vouchers: route<{ type?: MoveType | 'all'; partyId?: string }>('Vouchers', 'vouchers'),
-  newVoucher: route<{ type: MoveType; supplierId?: string }>('NewVoucher', 'vouchers/new/:type'),
+  newVoucher: route<{ type: MoveType; supplierId?: string; purpose?: 'opening' }>('NewVoucher', 'vouchers/new/:type'),
   voucher: route<{ id: string }>('Voucher', 'vouchers/:id'),
   returnToSupplier: route<{ id: string }>('ReturnToSupplier', 'vouchers/:id/return'),
   expiring: route('ExpiringLots', 'expiring'),

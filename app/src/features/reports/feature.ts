@@ -30,6 +30,7 @@ export const reportsFeature: Feature = {
   slots: [
     inSlot('homeFigures', 10, finance, () => import('./home-figures')),
     inSlot('homeActions', 5, finance, () => import('./dashboard-action')),
+    inSlot('homeSections', 5, finance, () => import('./home-attention')),
     inSlot('customer', 10, readsDebts, () => import('./party-debt')),
     inSlot('supplier', 10, finance, () => import('./party-debt')),
   ],

@@ -45,7 +45,7 @@ export const salesFeature: Feature = {
     { group: 'sales', label: contract['discountPolicies/list'].title, icon: BadgePercent, to: routes.policies() },
   ],
   slots: [
-    inSlot('homeActions', 20, sells, () => import('./new-order-action')),
+    inSlot('homeActions', 20, sells, () => import('./home-actions')),
     inSlot('homeFigures', 35, delivers, () => import('./orders/waiting-tiles')),
     inSlot('homeSections', 10, sells, () => import('./appointments/todays-appointments')),
     inSlot('customer', 5, sells, () => import('./customer-actions')),

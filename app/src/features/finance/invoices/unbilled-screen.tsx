@@ -19,6 +19,7 @@ const m = {
   subtitle: msg('Chọn một dòng để nhập hóa đơn của nó', 'Choose a line to enter its bill'),
   empty: msg('Mọi phiếu nhập đều đã có hóa đơn', 'Every receipt has its bill'),
   returned: msg('Chờ giảm trừ', 'Awaits credit'),
+  noCost: msg('Chưa có giá', 'No cost yet'),
   value: msg('Giá trị', 'Value'),
 };
 
@@ -57,7 +58,8 @@ export default function UnbilledScreen() {
           as: 'status',
           label: '',
           width: 1.2,
-          value: (line) => line.returned && { tone: 'warning', label: m.returned },
+          value: (line) =>
+            (line.returned || line.value === 0) && { tone: 'warning', label: line.returned ? m.returned : m.noCost },
         },
       ]}
     />

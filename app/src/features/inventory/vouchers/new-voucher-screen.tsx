@@ -37,10 +37,12 @@ function withAges(input: VoucherInput, built: BuiltLine[]): VoucherInput {
 export default function NewVoucherScreen({ supplierId, ...params }: PropsOf<typeof routes.newVoucher>) {
   const go = useGo();
   const type = moveType.catch('receipt').parse(params.type);
+  const isOpening = type === 'receipt' && params.purpose === 'opening';
+  const header = isOpening ? ({ type, purpose: 'opening' } as const) : startingHeaders[type];
   const describe = (lines: BuiltLine[]) =>
     lines.length ? m[type]({ items: itemCount({ count: unique(lines.map((line) => line.itemId)).length }) }) : m.post;
   const form: Form<VoucherInput> = useCommandForm('vouchers/post', {
-    initial: { ...startingHeaders[type], ...(supplierId && { supplierId }), lines: [] },
+    initial: { ...header, ...(supplierId && { supplierId }), lines: [] },
     prepare: (input) => withAges(input, form.getValues('lines')),
     summary: ({ lines }) => describe(lines),
     onDone: ({ result }) => go.replace(result ? routes.voucher({ id: result.id }) : routes.vouchers()),

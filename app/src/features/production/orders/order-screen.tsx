@@ -41,12 +41,15 @@ function Order({ order }: { order: ProductionOrder }) {
   const mayEdit = isOpen(order) && (order.userId === user.id || may(manages('production')));
   const unitCost =
     status === 'done' && materialCost !== undefined && goodQty !== '0' ? shareOf(materialCost, 1, goodQty) : undefined;
+  const issue = { label: titleOf('productionOrders/issueMaterials'), ...go.to(routes.issueMaterials({ id })) };
+  const record = { label: titleOf('productionOrders/record'), ...go.to(routes.record({ id })) };
+  const [nextStep, otherStep] = status === 'planned' ? [issue, record] : [record, issue];
   return (
     <Screen
       title={order.itemName}
       subtitle={order.number}
       tools={[mayEdit && { label: words.edit, icon: Pencil, ...go.to(routes.editOrder({ id })) }]}
-      action={isOpen(order) && { label: titleOf('productionOrders/record'), ...go.to(routes.record({ id })) }}
+      action={isOpen(order) && nextStep}
     >
       <Inline wrap>
         <Badge {...orderStatusOf(order, format.today)} />
@@ -71,7 +74,7 @@ function Order({ order }: { order: ProductionOrder }) {
       {status === 'planned' ? <MaterialNeeds needs={order.materials} /> : <MaterialUse order={order} />}
       {isOpen(order) && (
         <Columns>
-          <Button label={titleOf('productionOrders/issueMaterials')} {...go.to(routes.issueMaterials({ id }))} />
+          <Button {...otherStep} />
           {order.materials.some(({ lots }) => lots.length) && (
             <Button label={titleOf('productionOrders/returnMaterials')} {...go.to(routes.returnMaterials({ id }))} />
           )}

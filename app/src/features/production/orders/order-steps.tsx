@@ -13,7 +13,7 @@ const m = {
   cancel: msg('Hủy lệnh', 'Cancel order'),
   finishing: msg(
     'Đã làm {progress}. Giá thành sẽ được chốt theo vật tư đã xuất, nên hãy trả vật tư thừa trước.',
-    '{progress} is made. The cost will be settled from the materials issued, so return any leftovers first.',
+    'You have made {progress}. The cost will be settled from the materials issued, so return any leftovers first.',
   ),
   cancelling: msg('Lệnh đã hủy không mở lại được.', 'A cancelled order cannot be reopened.'),
 };

@@ -28,7 +28,7 @@ const m = {
 const countOf = (page?: Page<unknown>) =>
   page?.rows.length ? `${page.rows.length}${page.nextCursor ? '+' : ''}` : undefined;
 
-export function Attention() {
+export function Attention({ hidesWhenEmpty }: { hidesWhenEmpty?: boolean }) {
   const go = useGo();
   const { money, today: asOf } = useFormat();
   const receivable = useRead('finance/aging', { kind: 'receivable', asOf }).data;
@@ -62,6 +62,7 @@ export function Attention() {
     },
   ];
   const open = matters.filter((matter) => matter.figure);
+  if (hidesWhenEmpty && !open.length) return null;
   return (
     <Group title={m.title}>
       {open.map(({ to, ...row }, index) => (

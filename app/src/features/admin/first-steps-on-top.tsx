@@ -1,0 +1,5 @@
+import { StepList } from './first-steps';
+
+export default function FirstStepsOnTop() {
+  return <StepList isOnTop />;
+}

@@ -1,0 +1,5 @@
+import { Attention } from './dashboard/attention';
+
+export default function HomeAttention() {
+  return <Attention hidesWhenEmpty />;
+}
