@@ -1,6 +1,7 @@
 import { msg } from '@erp/domain/core/text';
 import { userDraft, userLabel, type User } from '@erp/domain/identity/entities';
 import { roleLabel } from '@erp/domain/identity/roles';
+import Plus from 'lucide-react-native/icons/plus';
 import { useRead } from '../../data/use-read';
 import { TextField } from '../../kit/fields';
 import { FormScreen } from '../../kit/form-screen';
@@ -10,6 +11,7 @@ import { useCommandForm } from '../../kit/use-command-form';
 import { useGo } from '../../kit/use-go';
 import { Group } from '../../ui/group';
 import { words } from '../../ui/language';
+import { attendanceRoutes, attendanceWords } from '../attendance/routes';
 import { siteSource } from '../attendance/site-source';
 import { adminWords, roleSource, userSource } from './labels';
 import { adminRoutes } from './routes';
@@ -53,6 +55,7 @@ function UserForm({ user }: { user?: User }) {
           name="siteId"
           label={adminWords.site}
           source={siteSource}
+          extra={{ label: attendanceWords.addSite, icon: Plus, ...go.to(attendanceRoutes.newSite()) }}
           placeholder={adminWords.none}
         />
       </Group>

@@ -8,6 +8,7 @@ export const attendanceWords = {
   reviews: msg('Chấm công cần xem xét', 'Punches to review'),
   punches: msg('Các lượt chấm công', 'All punches'),
   sites: msg('Nơi làm việc', 'Work sites'),
+  addSite: msg('Thêm nơi làm việc', 'Add work site'),
 };
 
 export const attendanceRoutes = {

@@ -13,7 +13,6 @@ import { attendanceRoutes as routes, attendanceWords } from './routes';
 import { siteSource } from './site-source';
 
 const m = {
-  add: msg('Thêm nơi làm việc', 'Add work site'),
   empty: msg('Chưa có nơi làm việc — hãy thêm nơi đầu tiên', 'No work sites yet — add your first site'),
   emptyDetail: msg(
     'Mỗi người chấm công theo nơi làm việc được gán cho họ.',
@@ -33,7 +32,7 @@ export default function SitesScreen() {
       name="sites/list"
       input={{ archived: view === 'archived' }}
       title={attendanceWords.sites}
-      action={{ label: m.add, icon: Plus, ...go.to(routes.newSite()) }}
+      action={{ label: attendanceWords.addSite, icon: Plus, ...go.to(routes.newSite()) }}
       empty={{ icon: MapPin, title: m.empty, detail: m.emptyDetail }}
       filters={<Chips label={words.status} options={views} value={view} onChange={setView} />}
       isFiltered={view !== 'active'}

@@ -7,6 +7,7 @@ import type { Source } from '../../kit/picker';
 export const stockWords = {
   items: msg('Hàng hóa', 'Items'),
   addItem: msg('Thêm mặt hàng', 'Add item'),
+  saveItem: msg('Lưu mặt hàng', 'Save item'),
   scan: msg('Quét mã', 'Scan'),
   onHand: msg('Tồn kho', 'On hand'),
   available: msg('Có thể bán', 'Available'),

@@ -12,7 +12,7 @@ import { Button } from '../../ui/button';
 import { Group } from '../../ui/group';
 import { words } from '../../ui/language';
 import { Columns } from '../../ui/layout';
-import { archivedParty, partyKinds } from './party-kinds';
+import { archivedParty, partyKinds, phoneLabel } from './party-kinds';
 import { partyRoutes } from './routes';
 import { TaxCodeWarning } from './tax-code-warning';
 
@@ -26,7 +26,6 @@ const m = {
   contact: msg('Người liên hệ', 'Contact'),
   addContact: msg('Thêm người liên hệ', 'Add contact'),
   contactName: msg('Tên người liên hệ', 'Contact name'),
-  phone: msg('Điện thoại', 'Phone'),
   role: msg('Chức vụ', 'Position'),
 };
 
@@ -70,7 +69,7 @@ function PartyForm({ kind, party }: { kind: PartyKind; party?: Customer }) {
             >
               <TextField form={form} name={`contacts.${index}.name`} label={m.contactName} autoCapitalize="words" />
               <Columns>
-                <TextField form={form} name={`contacts.${index}.phone`} label={m.phone} inputMode="tel" />
+                <TextField form={form} name={`contacts.${index}.phone`} label={phoneLabel} inputMode="tel" />
                 <TextField form={form} name={`contacts.${index}.role`} label={m.role} />
               </Columns>
             </Group>

@@ -22,6 +22,7 @@ export const partyKinds = {
 };
 
 export const archivedParty = msg('Ngừng giao dịch', 'Archived');
+export const phoneLabel = msg('Điện thoại', 'Phone');
 export const days = msg('{count} ngày', '{count} days', '1 day');
 
 export const partySource = <Kind extends PartyKind>(kind: Kind): Source<`${Kind}s/list`> =>

@@ -3,14 +3,12 @@ import { msg } from '@erp/domain/core/text';
 import { failsWith } from '@erp/domain/core/validation';
 import { partyKindOf, type DebtKind } from '@erp/domain/finance/debts';
 import { invoiceWords } from '@erp/domain/finance/invoices';
-import { partyLabels } from '@erp/domain/parties/entities';
 import * as z from 'zod';
 import { DateField, TextField } from '../../../kit/fields';
-import { PickField } from '../../../kit/pick-field';
 import type { Form } from '../../../kit/use-command-form';
 import { Columns } from '../../../ui/layout';
 import { useLockHint } from '../../ledger/use-lock-hint';
-import { partySource } from '../../parties/party-kinds';
+import { PartyField } from '../../parties/party-field';
 
 const m = {
   byTerms: msg('Theo hạn của đối tác', 'By their terms'),
@@ -29,12 +27,7 @@ export function HeaderFields<Values extends Header>({ kind, ...props }: { form: 
   const form = props.form as unknown as Form<Header>;
   return (
     <>
-      <PickField
-        form={form}
-        name="partyId"
-        label={partyLabels[partyKindOf[kind]]}
-        source={partySource(partyKindOf[kind])}
-      />
+      <PartyField form={form} name="partyId" kind={partyKindOf[kind]} />
       <Columns>
         <TextField form={form} name="series" label={invoiceWords.series} autoCapitalize="characters" />
         <TextField form={form} name="number" />

@@ -1,18 +1,16 @@
 import { msg } from '@erp/domain/core/text';
 import { invoiceFields } from '@erp/domain/finance/fields';
 import { invoiceWords } from '@erp/domain/finance/invoices';
-import { partyLabels } from '@erp/domain/parties/entities';
 import { useRead } from '../../../data/use-read';
 import { MoneyField } from '../../../kit/fields';
 import { FormScreen } from '../../../kit/form-screen';
-import { PickField } from '../../../kit/pick-field';
 import type { PropsOf } from '../../../kit/routes';
 import { useCommandForm } from '../../../kit/use-command-form';
 import { useFormat } from '../../../kit/use-format';
 import { useGo } from '../../../kit/use-go';
 import { Group } from '../../../ui/group';
 import { TickBox } from '../../../ui/inputs/choices';
-import { partySource } from '../../parties/party-kinds';
+import { PartyField } from '../../parties/party-field';
 import { useReceiptHint } from '../invoices/receipts-field';
 import { financeRoutes as routes, financeWords } from '../routes';
 import { TermsFields, useLabelWithAmount } from './payment-fields';
@@ -40,13 +38,7 @@ export default function CreditNoteScreen({ moveId, ...params }: PropsOf<typeof r
   return (
     <FormScreen form={form} title={financeWords.creditNote} action={useLabelWithAmount(m.record, form.watch('amount'))}>
       <Group padded footnote={m.footnote}>
-        <PickField
-          form={form}
-          name="partyId"
-          label={partyLabels.supplier}
-          source={partySource('supplier')}
-          onPick={() => choose([])}
-        />
+        <PartyField form={form} name="partyId" kind="supplier" onPick={() => choose([])} />
         <MoneyField form={form} name="amount" label={invoiceFields.amount.label} />
         <MoneyField form={form} name="vat" label={invoiceWords.vat} />
         <TermsFields form={form} />

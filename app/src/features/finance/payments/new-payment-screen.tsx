@@ -6,13 +6,11 @@ import { partyKindOf, type DebtKind } from '@erp/domain/finance/debts';
 import { invoiceName, type InvoiceRow } from '@erp/domain/finance/invoices';
 import { paymentInput } from '@erp/domain/finance/payments';
 import { takeInTurn } from '@erp/domain/finance/take-in-turn';
-import { partyLabels } from '@erp/domain/parties/entities';
 import { useState } from 'react';
 import { useList, useRead } from '../../../data/use-read';
 import { MoneyField } from '../../../kit/fields';
 import { FormScreen } from '../../../kit/form-screen';
 import { Loaded } from '../../../kit/loaded';
-import { PickField } from '../../../kit/pick-field';
 import type { PropsOf } from '../../../kit/routes';
 import { useCommandForm } from '../../../kit/use-command-form';
 import { useFormat } from '../../../kit/use-format';
@@ -22,7 +20,7 @@ import { Button } from '../../../ui/button';
 import { Group } from '../../../ui/group';
 import { TickBox } from '../../../ui/inputs/choices';
 import { joined } from '../../../ui/language';
-import { partySource } from '../../parties/party-kinds';
+import { PartyField } from '../../parties/party-field';
 import { financeRoutes as routes, kindIn, payLabels } from '../routes';
 import { paymentWords, TermsFields, useLabelWithAmount, useUsualTerms } from './payment-fields';
 
@@ -99,13 +97,7 @@ function PaymentForm({ kind, invoice, ...given }: { kind: DebtKind; partyId?: st
       footer={deposit > 0 && <Banner tone="warning" label={m.deposit({ amount: money(deposit) })} />}
     >
       <Group padded>
-        <PickField
-          form={form}
-          name="partyId"
-          label={partyLabels[partyKindOf[kind]]}
-          source={partySource(partyKindOf[kind])}
-          onPick={() => choose([])}
-        />
+        <PartyField form={form} name="partyId" kind={partyKindOf[kind]} onPick={() => choose([])} />
         <MoneyField form={form} name="amount" />
         <TermsFields form={form} accountLabel={paymentWords[kind === 'receivable' ? 'in' : 'out']} />
       </Group>

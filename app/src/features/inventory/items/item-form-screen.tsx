@@ -2,7 +2,7 @@ import { msg } from '@erp/domain/core/text';
 import { itemDraft, itemLabel, trackingLabels, type Item } from '@erp/domain/inventory/items';
 import { useMember } from '../../../data/use-client';
 import { useRead } from '../../../data/use-read';
-import { ChoiceField, DecimalField, MoneyField, TextField, TickField, UnitCostField } from '../../../kit/fields';
+import { ChoiceField, DecimalField, MoneyField, TickField, UnitCostField } from '../../../kit/fields';
 import { FormScreen } from '../../../kit/form-screen';
 import { Loaded } from '../../../kit/loaded';
 import { useCommandForm } from '../../../kit/use-command-form';
@@ -12,11 +12,10 @@ import { Columns } from '../../../ui/layout';
 import { stockWords } from '../labels';
 import { inventoryRoutes } from '../routes';
 import { BarcodeField } from './barcode-field';
+import { NameFields } from './name-fields';
 import { PackFields } from './pack-fields';
 
 const m = {
-  save: msg('Lưu mặt hàng', 'Save item'),
-  unitExample: msg('hộp, kg, cái', 'box, kg, piece'),
   notTaxable: msg('Không chịu thuế', 'Not taxable'),
   minimumHint: msg(
     'Quản lý kho được báo khi tồn xuống dưới mức này.',
@@ -34,13 +33,9 @@ function ItemForm({ item, barcode }: { item?: Item; barcode?: string }) {
     onDone: ({ id }) => (id && !item && !barcode ? go.replace(inventoryRoutes.item({ id })) : go.back()),
   });
   return (
-    <FormScreen form={form} title={item?.name ?? stockWords.addItem} action={m.save}>
+    <FormScreen form={form} title={item?.name ?? stockWords.addItem} action={stockWords.saveItem}>
       <Group padded>
-        <TextField form={form} name="name" autoFocus={!item} />
-        <Columns>
-          <TextField form={form} name="sku" autoCapitalize="characters" />
-          <TextField form={form} name="unit" placeholder={m.unitExample} autoCapitalize="none" />
-        </Columns>
+        <NameFields form={form} autoFocus={!item} />
         <BarcodeField form={form} name="barcode" />
       </Group>
       <Group padded>

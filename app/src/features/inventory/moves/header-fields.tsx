@@ -1,13 +1,11 @@
 import type { Input } from '@erp/domain/contract';
 import { msg } from '@erp/domain/core/text';
 import { purposes, type MoveType } from '@erp/domain/inventory/stock';
-import { partyLabels } from '@erp/domain/parties/entities';
 import type { FieldPath } from 'react-hook-form';
 import { ChoiceField, TextField } from '../../../kit/fields';
-import { PickField } from '../../../kit/pick-field';
 import type { Form } from '../../../kit/use-command-form';
 import { Group } from '../../../ui/group';
-import { partySource } from '../../parties/party-kinds';
+import { PartyField } from '../../parties/party-field';
 
 const m = {
   purpose: msg('Mục đích', 'Purpose'),
@@ -42,14 +40,7 @@ export function HeaderFields<Values extends Input<'stock/move' | 'vouchers/post'
   return (
     <Group padded>
       {trade && <ChoiceField {...bound('purpose')} label={m.purpose} options={choices[trade]} />}
-      {isPurchase && (
-        <PickField
-          {...bound('supplierId')}
-          label={partyLabels.supplier}
-          source={partySource('supplier')}
-          placeholder={m.optional}
-        />
-      )}
+      {isPurchase && <PartyField {...bound('supplierId')} kind="supplier" placeholder={m.optional} />}
       {trade && <TextField {...bound('person')} label={m[trade]} placeholder={m.optional} />}
       <TextField {...bound('note')} placeholder={m.optional} />
     </Group>

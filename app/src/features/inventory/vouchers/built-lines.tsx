@@ -14,6 +14,7 @@ import { Button } from '../../../ui/button';
 import { Group } from '../../../ui/group';
 import { joined, words, type Label } from '../../../ui/language';
 import { Row } from '../../../ui/row';
+import { useNewItem } from '../items/use-new-item';
 import { itemSource, stockWords } from '../labels';
 import { lotText } from '../lot-texts';
 import { LineFields } from '../moves/line-fields';
@@ -64,6 +65,7 @@ interface Props<Values extends FieldValues> {
 export function BuiltLines<Values extends FieldValues>({ builder, form, action, children, ...screen }: Props<Values>) {
   const { editing, lines, type } = builder;
   const scanning = useScanning(builder);
+  const newItem = useNewItem();
   const [isPicking, setPicking] = useState(false);
   return (
     <FormScreen
@@ -105,8 +107,15 @@ export function BuiltLines<Values extends FieldValues>({ builder, form, action, 
         </>
       )}
       {isPicking && (
-        <Picker title={stockWords.items} source={itemSource} onPick={builder.pick} onClose={() => setPicking(false)} />
+        <Picker
+          title={stockWords.items}
+          source={itemSource}
+          extra={type === 'receipt' && newItem.offer(builder.pick)}
+          onPick={builder.pick}
+          onClose={() => setPicking(false)}
+        />
       )}
+      {newItem.sheet}
     </FormScreen>
   );
 }

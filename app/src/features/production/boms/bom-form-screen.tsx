@@ -17,6 +17,7 @@ import { Button } from '../../../ui/button';
 import { Group } from '../../../ui/group';
 import { words } from '../../../ui/language';
 import { Columns } from '../../../ui/layout';
+import { useNewItem } from '../../inventory/items/use-new-item';
 import { itemSource, stockWords } from '../../inventory/labels';
 import { productionWords } from '../labels';
 import { productionRoutes } from '../routes';
@@ -38,6 +39,7 @@ function BomForm({ bom }: { bom?: Bom }) {
     () => new Map(bom?.lines.map(({ itemId, itemName: name, unit }) => [itemId, { name, unit }])),
   );
   const [isPicking, setPicking] = useState(false);
+  const newItem = useNewItem();
   const form = useCommandForm('boms/save', {
     schema: bomDraft,
     initial: {
@@ -58,7 +60,13 @@ function BomForm({ bom }: { bom?: Bom }) {
     <FormScreen form={form} title={bom?.itemName ?? productionWords.addBom} action={m.save}>
       {!bom && (
         <Group padded>
-          <PickField form={form} name="productItemId" label={productLabel} source={itemSource} />
+          <PickField
+            form={form}
+            name="productItemId"
+            label={productLabel}
+            source={itemSource}
+            extra={newItem.offer(({ id }) => form.setValue('productItemId', id, { shouldValidate: true }))}
+          />
         </Group>
       )}
       {lines.fields.map(({ id, itemId }, index) => (
@@ -92,7 +100,16 @@ function BomForm({ bom }: { bom?: Bom }) {
         <TextField form={form} name="name" hint={m.version} />
         {bom && <TickField form={form} name="archived" label={stockWords.archived} />}
       </Group>
-      {isPicking && <Picker title={m.add} source={itemSource} onPick={add} onClose={() => setPicking(false)} />}
+      {isPicking && (
+        <Picker
+          title={m.add}
+          source={itemSource}
+          extra={newItem.offer(add)}
+          onPick={add}
+          onClose={() => setPicking(false)}
+        />
+      )}
+      {newItem.sheet}
     </FormScreen>
   );
 }

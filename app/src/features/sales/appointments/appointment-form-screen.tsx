@@ -2,7 +2,6 @@ import type { Input } from '@erp/domain/contract';
 import { HOUR, instantAt, later, wallClock } from '@erp/domain/core/dates';
 import { date } from '@erp/domain/core/schemas';
 import { msg } from '@erp/domain/core/text';
-import { partyLabels } from '@erp/domain/parties/entities';
 import { appointmentDraft, USUAL_REMINDER_MINUTES, type Appointment } from '@erp/domain/sales/appointments';
 import { appointmentLabel } from '@erp/domain/sales/fields';
 import { useState } from 'react';
@@ -10,7 +9,6 @@ import { useMember } from '../../../data/use-client';
 import { TextField, useField } from '../../../kit/fields';
 import { FormScreen } from '../../../kit/form-screen';
 import { NewOrExisting } from '../../../kit/new-or-existing';
-import { PickField } from '../../../kit/pick-field';
 import { useCommandForm, type Form } from '../../../kit/use-command-form';
 import { useFormat } from '../../../kit/use-format';
 import { useGo } from '../../../kit/use-go';
@@ -20,7 +18,7 @@ import { DateBox } from '../../../ui/inputs/date-box';
 import { Field } from '../../../ui/inputs/field';
 import { words } from '../../../ui/language';
 import { Columns } from '../../../ui/layout';
-import { partySource } from '../../parties/party-kinds';
+import { PartyField } from '../../parties/party-field';
 import { OwnerField } from '../owner-fields';
 import { salesWords } from '../routes';
 
@@ -85,7 +83,7 @@ function AppointmentForm({ visit, customerId }: { visit?: Appointment; customerI
   return (
     <FormScreen form={form} title={visit ? appointmentLabel : salesWords.newAppointment} action={m.save}>
       <Group padded>
-        <PickField form={form} name="customerId" label={partyLabels.customer} source={partySource('customer')} />
+        <PartyField form={form} name="customerId" kind="customer" />
         <TextField form={form} name="title" />
         <StartField form={form} />
         <Field label={m.remind}>

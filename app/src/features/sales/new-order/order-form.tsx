@@ -1,16 +1,12 @@
 import { msg } from '@erp/domain/core/text';
 import type { Item } from '@erp/domain/inventory/items';
-import { partyLabels } from '@erp/domain/parties/entities';
 import { orderFields } from '@erp/domain/sales/fields';
 import { totalLabels, type OrderInput } from '@erp/domain/sales/orders';
-import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useMember } from '../../../data/use-client';
 import { useRead } from '../../../data/use-read';
 import { TextField } from '../../../kit/fields';
 import { FormScreen } from '../../../kit/form-screen';
-import { PickField } from '../../../kit/pick-field';
 import { useCommandForm, type Form } from '../../../kit/use-command-form';
 import { useFormat } from '../../../kit/use-format';
 import { useGo } from '../../../kit/use-go';
@@ -19,13 +15,12 @@ import { Group } from '../../../ui/group';
 import { Inline } from '../../../ui/layout';
 import { usePrompts } from '../../../ui/prompts';
 import { Txt } from '../../../ui/txt';
-import { partyKinds, partySource } from '../../parties/party-kinds';
+import { PartyField } from '../../parties/party-field';
 import { OrderTotals } from '../orders/order-totals';
 import { salesRoutes as routes, salesWords } from '../routes';
 import { AddItems } from './add-items';
 import { DraftList } from './draft-list';
 import { useKeptDraft, type OrderDraft } from './drafts';
-import { NewCustomerSheet } from './new-customer-sheet';
 import { addToLine, OrderLine } from './order-line';
 import { PolicyChoice } from './policy-choice';
 import { useQuoting } from './use-quote';
@@ -52,7 +47,6 @@ export function OrderForm({ initial, draftId, retry, otherDrafts = [] }: Props) 
   const { confirm } = usePrompts();
   const mayDiscount = useMember().mayWrite(orderFields.discount);
   const { items, remember, quoteOf } = useQuoting();
-  const [isAddingCustomer, setAddingCustomer] = useState(false);
   const quoteFor = (order: OrderInput) => quoteOf(mayDiscount ? order : { ...order, policyId: null });
 
   const form: Form<OrderInput> = useCommandForm('orders/submit', {
@@ -107,13 +101,7 @@ export function OrderForm({ initial, draftId, retry, otherDrafts = [] }: Props) 
       keepsDraft={draft.isKept}
     >
       <Group padded>
-        <PickField
-          form={form}
-          name="customerId"
-          label={partyLabels.customer}
-          source={partySource('customer')}
-          extra={{ label: partyKinds.customer.add, icon: Plus, onPress: () => setAddingCustomer(true) }}
-        />
+        <PartyField form={form} name="customerId" kind="customer" />
       </Group>
       {hasLines && (
         <Group>
@@ -141,12 +129,6 @@ export function OrderForm({ initial, draftId, retry, otherDrafts = [] }: Props) 
         </>
       ) : (
         otherDrafts.length > 0 && <DraftList drafts={otherDrafts} onOpen={go.replace} />
-      )}
-      {isAddingCustomer && (
-        <NewCustomerSheet
-          onAdded={(id) => form.setValue('customerId', id, { shouldValidate: true })}
-          onClose={() => setAddingCustomer(false)}
-        />
       )}
     </FormScreen>
   );

@@ -1,16 +1,14 @@
 import { msg } from '@erp/domain/core/text';
-import { partyLabels } from '@erp/domain/parties/entities';
 import { opportunityLabel } from '@erp/domain/sales/fields';
 import { opportunityDraft, stageLabels, type Opportunity } from '@erp/domain/sales/opportunities';
 import { useMember } from '../../../data/use-client';
 import { ChoiceField, MoneyField, TextField } from '../../../kit/fields';
 import { FormScreen } from '../../../kit/form-screen';
 import { NewOrExisting } from '../../../kit/new-or-existing';
-import { PickField } from '../../../kit/pick-field';
 import { useCommandForm } from '../../../kit/use-command-form';
 import { useGo } from '../../../kit/use-go';
 import { Group } from '../../../ui/group';
-import { partySource } from '../../parties/party-kinds';
+import { PartyField } from '../../parties/party-field';
 import { OwnerField } from '../owner-fields';
 import { salesWords } from '../routes';
 
@@ -26,7 +24,7 @@ function OpportunityForm({ opportunity, customerId }: { opportunity?: Opportunit
   return (
     <FormScreen form={form} title={opportunity ? opportunityLabel : salesWords.newOpportunity} action={save}>
       <Group padded>
-        <PickField form={form} name="customerId" label={partyLabels.customer} source={partySource('customer')} />
+        <PartyField form={form} name="customerId" kind="customer" />
         <TextField form={form} name="title" />
         <MoneyField form={form} name="value" />
         {!opportunity && <ChoiceField form={form} name="stage" options={stageLabels} />}
