@@ -24,7 +24,9 @@ export function LongGroup<Item>({ title, items, rowOf }: Props<Item>) {
       {items.slice(0, shown).map((item, index) => (
         <Fragment key={index}>{rowOf(item)}</Fragment>
       ))}
-      {items.length > shown && <Button kind="plain" label={more({ count: items.length - shown })} onPress={() => setShown(shown + STEP)} />}
+      {items.length > shown && (
+        <Button kind="plain" label={more({ count: items.length - shown })} onPress={() => setShown(shown + STEP)} />
+      )}
     </Group>
   );
 }
