@@ -19,6 +19,9 @@ const pathOf = (href) =>
 /** An id, an ISO date, or what JavaScript prints for a missing value. */
 const RAW_TEXT = /[0-9a-f]{8}-[0-9a-f]{4}-|\b\d{4}-\d\d-\d\d\b|\b(undefined|null|NaN)\b|\[object/;
 
+/** Tabs and a sheet's choices are buttons, so no link leads to these. */
+const BEHIND_BUTTONS = ['more', 'approvals', 'attendance', 'payments/new-credit-note'];
+
 async function visitor(browser, world, person, options) {
   const page = await (
     await browser.newContext({ baseURL: world.address, serviceWorkers: 'block', ...options })
@@ -104,7 +107,7 @@ test('every screen opens without a console error or a serious accessibility find
     const hidden = await visitor(browser, world, blinkered, { viewport: { width: 1440, height: 900 } });
 
     // Screens are found by following links. A record's buttons depend on its state, so a few of each kind are read.
-    const found = new Map([['', ['/']], ...['more', 'approvals', 'attendance'].map((tab) => [tab, [`/${tab}`]])]);
+    const found = new Map([['', ['/']], ...BEHIND_BUTTONS.map((path) => [path, [`/${path}`]])]);
     async function collectLinks() {
       for (const href of await phone.page
         .locator('a[href^="/"]')
