@@ -109,7 +109,7 @@ export class Client {
 
   async readLocally<Name extends QueryName>(name: Name, input: Input<Name>): Promise<Output<Name> | undefined> {
     const { copy, session } = this;
-    await copy?.loaded;
+    await copy?.ready();
     const { me, language } = session.state.getState();
     if (!copy?.records || copy !== this.copy || !me?.company) return undefined;
     const today = dateIn(new Date(Date.now() + session.transport.clockError).toISOString(), me.company.timeZone);

@@ -101,6 +101,6 @@ test('a first sync of many pages brings every row', async () => {
     [companyId],
   );
   const client = await restartOffline(await phoneOf(admin));
-  await client.copy.loaded;
+  await client.copy.ready();
   expect(client.copy.records.customers.search('khach')).toHaveLength(1500);
 });

@@ -7,6 +7,8 @@ import { emptyRecords, type Records } from './records';
 const SYNC_EVERY_MS = 30_000;
 /** Work for at most this long before the screen gets a turn. */
 const SLICE_MS = 10;
+/** Reading a large stored copy would hold up the first screen, so it waits this long unless it is needed sooner. */
+const HEAD_START_MS = 2000;
 
 interface Position {
   cursor: string;
@@ -27,7 +29,9 @@ export class LocalCopy {
   /** Undefined until a whole copy is here. */
   records?: Records;
   private position?: Position;
-  readonly loaded: Promise<void>;
+  private readonly loaded: Promise<void>;
+  private isNeeded = false;
+  private stopWaiting?: () => void;
   private isClosed = false;
   private queued?: Promise<void>;
   private readonly timer = setInterval(() => void this.sync(), SYNC_EVERY_MS);
@@ -40,6 +44,12 @@ export class LocalCopy {
   ) {
     // A copy that cannot be read is simply fetched again.
     this.loaded = this.load().catch(() => {});
+  }
+
+  ready(): Promise<void> {
+    this.isNeeded = true;
+    this.stopWaiting?.();
+    return this.loaded;
   }
 
   close(): void {
@@ -64,6 +74,10 @@ export class LocalCopy {
     const store = this.device.storage.cache;
     const position = await readJson<Position>(store, `${this.prefix}/position`);
     if (!position) return;
+    await new Promise<void>((resolve) => {
+      this.stopWaiting = resolve;
+      setTimeout(resolve, this.isNeeded ? 0 : HEAD_START_MS);
+    });
     const records = emptyRecords();
     const stored = new Set(await store.keys());
     const breathe = breather();
