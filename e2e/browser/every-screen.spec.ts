@@ -47,11 +47,14 @@ async function visitor(browser, world, person, options) {
       history.pushState(null, '', address);
       dispatchEvent(new PopStateEvent('popstate'));
     }, href);
+    // The navigator puts its own state on the entry once the new screen has replaced the last one.
+    await page.waitForFunction(() => history.state);
     do await page.waitForTimeout(60);
     while (inFlight > 0);
     await expect(page.locator('[role=heading]:visible').first(), href).toBeVisible();
     await expect(page.locator('[aria-label=Loading]:visible, [aria-label="Đang tải"]:visible'), href).toHaveCount(0);
-    expect(pathOf(page.url().replace(world.address, ''))).toBe(pathOf(href));
+    // `page.url()` is the driver's copy of the address, which can miss a change made through `history`.
+    await expect.poll(async () => pathOf(await page.evaluate(() => location.pathname))).toBe(pathOf(href));
     const raw = RAW_TEXT.exec(await page.locator('body').innerText());
     if (raw) note(`shows "${raw[0]}"`);
     const { violations = [] } = audits
