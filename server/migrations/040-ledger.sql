@@ -59,7 +59,7 @@ create index journal_entries_by_date on journal_entries (company_id, date, id);
 create index journal_entries_by_source on journal_entries (company_id, source_id);
 create index journal_entries_by_reference on journal_entries (company_id, reference);
 create index journal_entries_by_hand on journal_entries (company_id, date, id) where search_text is not null;
-create index journal_entries_search on journal_entries using gin (search_text gin_trgm_ops) with (fastupdate = off)
+create index journal_entries_search on journal_entries using gin (trigrams_of(search_text)) with (fastupdate = off)
   where search_text is not null;
 create unique index journal_entries_reversed_once on journal_entries (company_id, reverses_id) where reverses_id is not null;
 create trigger append_only before update or delete on journal_entries execute function refuse_change();

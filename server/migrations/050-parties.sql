@@ -17,7 +17,7 @@ create table parties (
 );
 create index parties_by_name on parties (company_id, kind, name, id);
 create index parties_by_tax_code on parties (company_id, tax_code) where tax_code is not null;
-create index parties_search on parties using gin (search_text gin_trgm_ops) with (fastupdate = off);
+create index parties_search on parties using gin (trigrams_of(search_text)) with (fastupdate = off);
 create index parties_changed on parties (company_id, kind, changed, id);
 create trigger mark_changed before update on parties for each row execute function mark_changed();
 

@@ -42,7 +42,7 @@ create table items (
 create index items_by_name on items (company_id, name, id) include (archived, search_text);
 create index items_archived on items (company_id, name, id) where archived;
 create index items_by_price on items (company_id, price, id);
-create index items_search on items using gin (search_text gin_trgm_ops) with (fastupdate = off);
+create index items_search on items using gin (trigrams_of(search_text)) with (fastupdate = off);
 create index items_changed on items (company_id, changed);
 create trigger mark_changed before update on items for each row execute function mark_changed();
 

@@ -125,7 +125,7 @@ create table opportunities (
 create index opportunities_latest on opportunities (company_id, moved_at, id);
 create index opportunities_by_stage on opportunities (company_id, stage, moved_at, id);
 create index opportunities_by_owner on opportunities (company_id, owner_id, stage, moved_at, id);
-create index opportunities_search on opportunities using gin (search_text gin_trgm_ops) with (fastupdate = off);
+create index opportunities_search on opportunities using gin (trigrams_of(search_text)) with (fastupdate = off);
 create index opportunities_by_customer on opportunities (company_id, customer_id);
 
 create table appointments (
@@ -145,5 +145,5 @@ create table appointments (
 );
 create index appointments_by_time on appointments (company_id, starts_at, id);
 create index appointments_by_owner on appointments (company_id, owner_id, starts_at, id);
-create index appointments_search on appointments using gin (search_text gin_trgm_ops) with (fastupdate = off);
+create index appointments_search on appointments using gin (trigrams_of(search_text)) with (fastupdate = off);
 create index appointments_by_customer on appointments (company_id, customer_id, starts_at, id);

@@ -84,7 +84,7 @@ create index production_orders_in_order on production_orders (company_id, seq);
 create index production_orders_open on production_orders (company_id, line_id, started_at) where is_open;
 create index production_orders_by_line on production_orders (company_id, line_id, seq);
 create index production_orders_by_product on production_orders (company_id, product_item_id, seq);
-create index production_orders_search on production_orders using gin (search_text gin_trgm_ops) with (fastupdate = off);
+create index production_orders_search on production_orders using gin (trigrams_of(search_text)) with (fastupdate = off);
 
 -- Output and scrap as they were recorded. One that undoes another has its figures negated.
 create table production_entries (

@@ -39,7 +39,8 @@ export async function pageOfRows<DB, Table extends keyof DB, Row>(
   const rows = (await blamingCursor(
     cursor,
     page
-      .select(sql<string>`to_json(${position})::text`.as('pagePosition'))
+      // As a subquery it is worked out after any sorting, for the page's rows alone.
+      .select(sql<string>`(select to_json(${position})::text)`.as('pagePosition'))
       // As a parameter it would have each page planned afresh. Rounded, it makes few different statements.
       .limit(sql.lit(Math.ceil(limit / 25) * 25 + 1))
       .execute(),

@@ -1,3 +1,4 @@
+import { unique } from '@erp/domain/core/collections';
 import { searchWords } from '@erp/domain/core/text';
 import { sql, type RawBuilder } from 'kysely';
 import { snakeCase } from './names';
@@ -28,8 +29,32 @@ export function foldsToWords(columns: string[], search?: string) {
 export const isOneOf = (table: TableName, ids: string[]) =>
   sql<boolean>`${sql.ref(`${table}.id`)} in (select unnest(${ids}::uuid[]))`;
 
+const TRIGRAM = 3;
+
+/** A word's runs of three characters. It has none if it is shorter. */
+function trigramsOf(word: string): string[] {
+  const characters = [...word];
+  return characters.slice(TRIGRAM - 1).map((_, start) => characters.slice(start, start + TRIGRAM).join(''));
+}
+
+const lexeme = (text: string) => `'${text.replace(/['\\]/g, '$&$&')}'`;
+
+/** Of the first rows of a table: how many are looked at, and how many matches among them make a search common. */
+const SAMPLE = { rows: 300, matches: 15 };
+
+const isRare = (table: TableName, holds: RawBuilder<boolean>) => sql`(
+  select count(*) < ${sql.lit(SAMPLE.matches)}
+  from (select search_text from ${sql.table(table)} where search_text is not null limit ${sql.lit(SAMPLE.rows)}) ${sql.table(table)}
+  where ${holds})`;
+
+export interface Search {
+  matches: RawBuilder<boolean>;
+  /** All that match, if they are few. */
+  ids?: string[];
+}
+
 /**
- * `holdsWords` for a long table with a trigram index on `search_text`. `alsoIds` match whatever the words.
+ * `holdsWords` for a long table with an index on `trigrams_of(search_text)`. `alsoIds` match whatever the words.
  * A list that is cheap to walk says up to how many rows that beats the index, in `walkedUpTo`.
  */
 export async function indexedSearch(
@@ -38,18 +63,30 @@ export async function indexedSearch(
   search?: string,
   alsoIds: string[] = [],
   walkedUpTo = -Infinity,
-): Promise<{ matches: RawBuilder<boolean> }> {
-  const patterns = patternsOf(search);
-  if (!patterns.length) return { matches: sql`true` };
+): Promise<Search> {
+  const words = searchWords(search);
+  if (!words.length) return { matches: sql`true` };
   const holds = holdsWords(`${table}.searchText`, search);
-  const someIds = searchWords(search).some((word) => word.length >= 3)
-    ? sql`search_ids(${snakeCase(table)}, ${patterns}, ${sql.lit(FEW + 1)})`
-    : sql`(select id from ${sql.table(table)} where ${holds} limit ${sql.lit(FEW + 1)})`;
+  const trigrams = unique(words.flatMap(trigramsOf));
+  const terms = trigrams.length ? trigrams.map(lexeme) : words.map((word) => `${lexeme(word)}:*`);
+  // The index gathers every match of a prefix before it gives the first, so it is not asked for a common one.
   const { rows } = await sql<{ ids: string[] | null }>`
-    select (select coalesce(json_agg(id), '[]') from ${someIds} found (id) having count(*) <= ${sql.lit(FEW)}) as ids
-    from pg_class where oid = ${snakeCase(table)}::regclass and reltuples > ${walkedUpTo}`.execute(db);
-  if (rows[0]?.ids) return { matches: isOneOf(table, [...rows[0].ids, ...alsoIds]) };
+    select (
+      select coalesce(json_agg(id), '[]')
+      from search_ids(${snakeCase(table)}, ${terms.join(' & ')}, ${patternsOf(search)}, ${sql.lit(FEW + 1)}) found (id)
+      having count(*) <= ${sql.lit(FEW)}) as ids
+    from pg_class
+    where oid = ${snakeCase(table)}::regclass
+      and case when reltuples > ${walkedUpTo} then ${trigrams.length ? sql`true` : isRare(table, holds)} end`.execute(
+    db,
+  );
+  if (rows[0]?.ids) {
+    const ids = [...rows[0].ids, ...alsoIds];
+    return { matches: isOneOf(table, ids), ids };
+  }
   const matches = alsoIds.length ? sql`${holds} or ${sql.ref(`${table}.id`)} = any(${alsoIds}::uuid[])` : holds;
-  // The planner cannot see into `coalesce`. So it expects many matches, and walks the list instead of sorting them.
-  return { matches: sql`coalesce(${matches}, false)` };
+  return { matches: walkedFor(matches) };
 }
+
+/** The planner cannot see into `coalesce`. So it expects many matches, and walks the list instead of sorting them. */
+export const walkedFor = (matches: RawBuilder<unknown>) => sql<boolean>`coalesce(${matches}, false)`;

@@ -4,6 +4,7 @@ import { bomLabel } from '@erp/domain/production/boms';
 import { sql } from 'kysely';
 import type { CompanyCtx } from '../../kernel/context';
 import { pageOfRows } from '../../kernel/db/page';
+import { anyOf } from '../../kernel/db/rows';
 import { indexedSearch } from '../../kernel/db/search';
 import type { UseCase } from '../../kernel/handlers';
 import { availableSql, itemNameColumns } from '../inventory/read-items';
@@ -34,10 +35,10 @@ export const bomsOf = (ctx: CompanyCtx) =>
     .select(sql<number>`(select count(*) from bom_lines where bom_id = boms.id)`.as('componentCount'));
 
 export const listBoms: UseCase<'boms/list'> = async (ctx, { productItemId, archived = false, search, ...page }) => {
-  const { matches } = await indexedSearch(ctx.db, 'items', search);
+  const { matches, ids } = await indexedSearch(ctx.db, 'items', search);
   const boms = bomsOf(ctx)
     .where((eb) => eb.and({ productItemId, 'boms.archived': archived }))
-    .where(matches);
+    .where((eb) => (ids ? eb('productItemId', '=', anyOf(ids)) : matches));
   return pageOfRows(boms, page, { by: ['items.name', 'boms.id'] });
 };
 
