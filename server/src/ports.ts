@@ -68,10 +68,17 @@ export type SheetProblem =
 
 export type SheetReading = { sheets: { name: string; rows: ReadCell[][] }[] } | SheetProblem;
 
+/** An .xlsx file in the making. It keeps no rows, only their packed bytes. */
+export interface Workbook {
+  addSheet(sheet: Sheet): Promise<void>;
+  /** To the latest sheet. */
+  addRows(rows: Cell[][]): Promise<void>;
+  finish(): Promise<Uint8Array>;
+}
+
 export interface Spreadsheets {
   read(bytes: Uint8Array, format: 'csv' | 'excel', maxRows: number): Promise<SheetReading>;
-  /** An .xlsx file. */
-  write(sheets: Sheet[]): Promise<Uint8Array>;
+  create(): Promise<Workbook>;
 }
 
 export interface Ports {

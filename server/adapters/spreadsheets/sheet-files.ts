@@ -6,5 +6,5 @@ export const sheetFiles: Spreadsheets = {
     format === 'csv'
       ? (await import('./read-csv')).readCsv(bytes, maxRows)
       : (await import('./read-excel')).readExcel(bytes, maxRows),
-  write: async (sheets) => (await import('./write-excel')).writeExcel(sheets),
+  create: async () => new (await import('./write-excel')).ExcelWorkbook(),
 };

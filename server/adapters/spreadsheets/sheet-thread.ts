@@ -2,17 +2,15 @@ import { once } from 'node:events';
 import { deserialize } from 'node:v8';
 import { Worker } from 'node:worker_threads';
 import { MINUTE } from '@erp/domain/core/dates';
-import type { Sheet, SheetReading, Spreadsheets } from '../../src/ports';
+import type { SheetReading, Spreadsheets } from '../../src/ports';
 import { sheetFiles } from './sheet-files';
 
-export type Task = { read: Parameters<Spreadsheets['read']> } | { write: Sheet[] };
+export type Task = Parameters<Spreadsheets['read']>;
 
 const LONGEST_TASK = 2 * MINUTE;
 const resourceLimits = { maxOldGenerationSizeMb: 640, maxYoungGenerationSizeMb: 16 };
-/** So few are written sooner than a thread starts. */
-const FEW_CELLS = 2000;
 
-/** Works on one file at a time, each in a thread of its own, whose memory goes back when it ends. */
+/** Reads one file at a time, each in a thread of its own, whose memory goes back when it ends. */
 export function sheetThread(script: URL): Spreadsheets {
   let queue: Promise<unknown> = Promise.resolve();
 
@@ -25,24 +23,21 @@ export function sheetThread(script: URL): Spreadsheets {
     }
   }
 
-  function inTurn<Result>(task: Task) {
+  function inTurn(task: Task) {
     const turn = queue.then(() => run(task)).then(deserialize);
     queue = turn.then(
       () => {},
       () => {},
     );
-    return turn as Promise<Result>;
+    return turn as Promise<SheetReading>;
   }
 
   return {
-    read: (...read) =>
-      inTurn<SheetReading>({ read }).catch((error: NodeJS.ErrnoException) => {
+    read: (...task) =>
+      inTurn(task).catch((error: NodeJS.ErrnoException) => {
         if (error.code === 'ERR_WORKER_OUT_OF_MEMORY' || error.code === 'ABORT_ERR') return { problem: 'tooLarge' };
         throw error;
       }),
-    write(sheets) {
-      const cells = sheets.reduce((count, { headings, rows }) => count + headings.length * rows.length, 0);
-      return cells <= FEW_CELLS ? sheetFiles.write(sheets) : inTurn({ write: sheets });
-    },
+    create: sheetFiles.create,
   };
 }

@@ -12,6 +12,10 @@ export interface Reader extends Omit<Ctx, 'db' | 'dbAbout' | 'dependsOn' | 'depe
   ports: Ports;
   keys: Keys;
   read<Name extends QueryName>(name: Name, input: Input<Name>): Promise<Output<Name>>;
+  /** What a query of one record answers for each of these, in their order, but for those that the caller may not see. */
+  readMany(name: QueryName, ids: string[]): Promise<unknown[]>;
+  /** Its reads all see the records as they were when it began, each under the rights that the caller has by then. */
+  atOneMoment<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result>;
 }
 
 export interface FileReply {

@@ -8,9 +8,11 @@ import * as z from 'zod';
 import { firstOutcome, logCommand, resultOf } from './command-log';
 import type { Ctx, Member, Services, SessionCtx } from './context';
 import type { Footprint } from './db/footprint';
+import { manyRecords, type Getter } from './documents/many-records';
+import { onStreamFault } from './documents/stream-fault';
 import { faultOf, refusalOf } from './failures';
 import { refuseProtectedWrites, withoutHidden } from './field-rules';
-import type { Handlers, Outside } from './handlers';
+import type { FileReply, Handlers, Outside } from './handlers';
 import { inSession, memberCtx, type Caller } from './scopes';
 
 const MAX_IN_FLIGHT = 200;
@@ -48,6 +50,8 @@ type AnyHandler =
 interface Call extends Request {
   caller: Caller;
   member?: Member;
+  /** A long read-only transaction, which its use case reads in place of its own. */
+  snapshot?: Pick<Ctx, 'db'>;
 }
 
 /** The one path of every operation, over HTTP and WebSocket alike. It throws nothing but a `Refusal`. */
@@ -140,8 +144,12 @@ export class Pipeline {
 
     const { ctx, input } = await inSession(this.services, call.caller, 'read', (session) => this.admit(call, session));
     const outside = this.outside(call, ctx as Ctx);
-    if (typeof handler === 'function') return { output: await handler(outside, input) };
-    return this.transact(call, await handler.prepare(outside, input));
+    if (typeof handler !== 'function') return this.transact(call, await handler.prepare(outside, input));
+    const file = (await handler(outside, input)) as FileReply;
+    onStreamFault(file, (error) =>
+      this.services.report(error, { operation: call.name, companyId: outside.company.id }),
+    );
+    return { output: file };
   }
 
   private async transact(call: Call, useCase: Run, retries = MAX_DEADLOCK_RETRIES): Promise<Answer> {
@@ -149,7 +157,7 @@ export class Pipeline {
     try {
       return await inSession(this.services, call.caller, kind === 'command' ? 'write' : 'read', async (session) => {
         const { ctx, input } = await this.admit(call, session);
-        const result = await useCase(ctx ?? session, input);
+        const result = await useCase(ctx && call.snapshot ? { ...ctx, ...call.snapshot } : (ctx ?? session), input);
         const { member, tx } = session;
         if (kind === 'command' && member) {
           const command = { name: call.name, input, bytes: call.upload?.bytes, keys: this.services.keys };
@@ -192,7 +200,18 @@ export class Pipeline {
     }
   }
 
-  private outside(call: Call, { db, dbAbout, dependsOn, dependsOnlyOn, ...person }: Ctx): Outside {
+  private readMany(call: Call, ids: string[]): Promise<unknown[]> {
+    return inSession(this.services, call.caller, 'read', async (session) => {
+      const ctx = { ...((await this.admit(call, session)).ctx as Ctx), ...call.snapshot };
+      const records = await manyRecords(ctx, this.handlers[call.name] as Getter, ids);
+      return withoutHidden(z.array(operationOf(call.name).output), records, ctx.role.fieldRules);
+    });
+  }
+
+  private outside(call: Call, ctx: Ctx): Outside {
+    const { db, dbAbout, dependsOn, dependsOnlyOn, ...person } = ctx;
+    const look: Outside['look'] = (work) =>
+      inSession(this.services, call.caller, 'read', (session) => work(memberCtx(session)));
     const { ports, keys } = this.services;
     return {
       ...person,
@@ -200,7 +219,9 @@ export class Pipeline {
       keys,
       ...(call.upload ?? { bytes: Buffer.alloc(0), contentType: '' }),
       read: async (name, body) => (await this.perform({ ...call, name, body, upload: undefined })).output as never,
-      look: (work) => inSession(this.services, call.caller, 'read', (session) => work(memberCtx(session))),
+      readMany: (name, ids) => this.readMany({ ...call, name, body: { id: ids[0] } }, ids),
+      atOneMoment: (work) => look(({ db }) => work(this.outside({ ...call, snapshot: { db } }, ctx))),
+      look,
     };
   }
 }

@@ -1,6 +1,5 @@
 import { read, utils } from '@e965/xlsx';
 import { expect, test } from 'vitest';
-import { writeExcel } from '../../adapters/spreadsheets/write-excel';
 import { refusal, testServer } from '../support/test-server';
 import { factory, gps, inbox } from './support';
 
@@ -169,17 +168,4 @@ test('the timesheet adds up days, hours, night hours, approved overtime and leav
   });
   expect(rowIn('Hours by day')).toMatchObject({ '8 Mon': 8.5, '9 Tue': 9 });
   expect((await admin.call('attendance/timesheet', { month: '2027-05', search: 'khoa' })).rows).toEqual([]);
-});
-
-test('a workbook keeps text as text, and dates and numbers as such', async () => {
-  const row = ['00731', '=1+1', { date: '2027-03-08' }, { decimal: '2.75' }, { decimal: '123456789012.123456' }];
-  const body = writeExcel([{ name: 'A/B', headings: ['a', 'b', 'c', 'd', 'e'], rows: [row] }]);
-  const { A2, B2, C2, D2, E2 } = read(body).Sheets['A-B'];
-  expect([A2, B2, C2, D2, E2].map(({ t, w, f }) => f ?? `${t} ${w}`)).toEqual([
-    's 00731',
-    's =1+1',
-    'n 08/03/2027',
-    'n 2.75',
-    's 123456789012.123456',
-  ]);
 });

@@ -16,7 +16,14 @@ vi.spyOn(pdfMake, 'createPdf').mockImplementation((definition) => ({
 }));
 
 // The same for workbooks, where it spares packing and unpacking thousands of them.
-vi.spyOn(sheetFiles, 'write').mockImplementation(async (sheets) => Buffer.from(JSON.stringify(sheets)));
+vi.spyOn(sheetFiles, 'create').mockImplementation(async () => {
+  const sheets = [];
+  return {
+    addSheet: async (sheet) => void sheets.push(sheet),
+    addRows: async (rows) => void sheets.at(-1).rows.push(...rows),
+    finish: async () => Buffer.from(JSON.stringify(sheets)),
+  };
+});
 
 export function contentOf({ headers, rawPayload }) {
   const type = headers['content-type'];

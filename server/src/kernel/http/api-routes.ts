@@ -78,7 +78,9 @@ export async function addApiRoutes(
         new Refusal(413, 'too_large', m.tooLarge({ limit: request.routeOptions.bodyLimit / MEGABYTE })),
       );
     if (error.statusCode && error.statusCode < 500) return sendRefusal(reply, malformed('body', m.notJson));
-    services.report(error, { operation: request.routeOptions.url ?? 'http' });
+    // A client that leaves before its download begins is no fault.
+    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE')
+      services.report(error, { operation: request.routeOptions.url ?? 'http' });
     return sendRefusal(reply, faultOf(error));
   });
 

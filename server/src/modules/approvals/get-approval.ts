@@ -2,6 +2,7 @@ import { approvalLabel, type ApprovalDetail } from '@erp/domain/approvals/entiti
 import { notFound } from '@erp/domain/core/refusal';
 import { translate } from '@erp/domain/core/text';
 import type { Ctx } from '../../kernel/context';
+import { anyOf } from '../../kernel/db/rows';
 import { filesOf } from '../files/attach';
 import type { ApprovalFact, ApprovalKinds } from './kinds';
 import { loadRouter, maySee, namedApprovals, presented, type NamedApproval } from './routes';
@@ -16,6 +17,18 @@ export async function visibleApproval(ctx: Ctx, by: By, id: string) {
     loadRouter(ctx),
   ]);
   return approval && maySee(ctx, approval, router(approval)) ? { approval, route: router(approval) } : undefined;
+}
+
+/** The same for many, as lists show them. */
+export async function visibleApprovals(ctx: Ctx, ids: string[], by: By = 'id') {
+  const [rounds, router] = await Promise.all([
+    namedApprovals(ctx).where(`approvals.${by}`, '=', anyOf(ids)).orderBy('approvals.id').execute(),
+    loadRouter(ctx),
+  ]);
+  const latest = new Map(rounds.map((round) => [round[by], round]));
+  return [...latest.values()]
+    .filter((approval) => maySee(ctx, approval, router(approval)))
+    .map((approval) => presented(ctx, approval, router(approval)));
 }
 
 function stepsOf(round: NamedApproval): ApprovalDetail['history'] {

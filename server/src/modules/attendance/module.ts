@@ -1,4 +1,5 @@
 import type { attendanceContract } from '@erp/domain/attendance/contract';
+import { withMany } from '../../kernel/documents/many-records';
 import type { ServerModule } from '../../kernel/handlers';
 import { clock } from './clock';
 import { closeForgottenShifts } from './close-forgotten';
@@ -9,7 +10,7 @@ import { exportTimesheet } from './export-timesheet';
 import { matchFace } from './match-face';
 import { countTeam, listPresence } from './presence';
 import { getPunch, listPunches, listReviews } from './read-punches';
-import { getShift, getToday } from './read-shifts';
+import { getShift, getToday, shiftsWithCorrections } from './read-shifts';
 import { reviewPunch } from './review-punch';
 import { getSite, listSites, saveSite } from './sites';
 import { getMonth, listTimesheet } from './timesheet';
@@ -29,7 +30,7 @@ export const attendance: ServerModule<typeof attendanceContract> = {
     'attendance/get': getPunch,
     'attendance/listReviews': listReviews,
     'attendance/review': reviewPunch,
-    'shifts/get': getShift,
+    'shifts/get': withMany<'shifts/get'>(getShift, shiftsWithCorrections),
     'shifts/correct': correctShift,
     'shifts/void': strikeShift,
     'attendance/month': getMonth,

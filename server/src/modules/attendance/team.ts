@@ -23,6 +23,9 @@ export function isOverseen(ctx: Ctx) {
   return coversUnmanaged ? sql<boolean>`(${isReport} or ${isUnmanaged})` : isReport;
 }
 
+/** True for those whom `requireViewer` lets the caller see. */
+export const isViewable = (ctx: Ctx) => sql<boolean>`(users.id = ${ctx.user.id} or ${isOverseen(ctx)})`;
+
 export const team = (ctx: Ctx) => ctx.db.selectFrom('users').where(isOverseen(ctx));
 
 /** Someone with no work site cannot punch, and so is never missing. */

@@ -1,6 +1,7 @@
 import type { Input, QueryName } from '@erp/domain/contract';
-import { found, notFound, Refusal } from '@erp/domain/core/refusal';
+import { found, notFound } from '@erp/domain/core/refusal';
 import { fileLabel, type FileHolder } from '@erp/domain/files/entities';
+import { unlessWithheld } from '../../kernel/documents/many-records';
 import type { Handler, Outside, Staged } from '../../kernel/handlers';
 import { storedBytes } from './vault';
 
@@ -20,11 +21,8 @@ const findFile = async (outside: Outside, id: string) =>
 
 async function isShownBy(outside: Outside, getters: readonly Getter[], refId: string, fileId: string) {
   for (const getter of getters) {
-    try {
-      if (JSON.stringify(await outside.read(getter, { id: refId })).includes(`"${fileId}"`)) return true;
-    } catch (error) {
-      if (!(error instanceof Refusal && [403, 404].includes(error.status))) throw error;
-    }
+    const answer = await outside.read(getter, { id: refId }).catch(unlessWithheld);
+    if (answer && JSON.stringify(answer).includes(`"${fileId}"`)) return true;
   }
   return false;
 }

@@ -142,15 +142,15 @@ export async function billReceipts(ctx: Ctx, { id: sourceId, partyId }: Source, 
   );
 }
 
-export const billedBy = (ctx: Ctx, sourceId: string) =>
+export const billedBy = (ctx: Ctx, sourceIds: string[]) =>
   ctx.db
     .selectFrom('billedReceipts')
-    .select(['moveId', 'qty', 'amount', 'difference'])
-    .where('sourceId', '=', sourceId)
+    .select(['sourceId', 'moveId', 'qty', 'amount', 'difference'])
+    .where('sourceId', '=', anyOf(sourceIds))
     .execute();
 
 export async function unbillReceipts(ctx: Ctx, source: Source): Promise<void> {
-  const undone = (await billedBy(ctx, source.id)).map(({ moveId, qty, amount, difference }) => ({
+  const undone = (await billedBy(ctx, [source.id])).map(({ moveId, qty, amount, difference }) => ({
     moveId,
     qty: decimal(Big(0).minus(qty)),
     amount: -amount,

@@ -1,4 +1,5 @@
 import type { financeContract } from '@erp/domain/finance/contract';
+import { withMany } from '../../kernel/documents/many-records';
 import { batchOfOne, type ServerModule } from '../../kernel/handlers';
 import { budgetEffect } from './budget-effect';
 import { reverseInvoice, setLegalNumber } from './correct-invoice';
@@ -6,7 +7,7 @@ import { recordSupplierCredit } from './credit-notes';
 import { saveOpeningDebts } from './opening-debts';
 import { matchReceipts } from './post-bill';
 import { budgetsOfMonth, getBudget, listBudgets } from './read-budgets';
-import { getInvoice, listInvoices } from './read-invoices';
+import { getInvoice, invoicesWithLines, listInvoices } from './read-invoices';
 import { getPayment, listPayments } from './read-payments';
 import { payFromCredit, recordPayment } from './record-payment';
 import { refund, transfer } from './refund-and-transfer';
@@ -20,7 +21,7 @@ import { vietQr } from './viet-qr';
 export const finance: ServerModule<typeof financeContract> = {
   handlers: {
     'invoices/list': listInvoices,
-    'invoices/get': getInvoice,
+    'invoices/get': withMany<'invoices/get'>(getInvoice, invoicesWithLines),
     'invoices/save': saveInvoice,
     'invoices/submit': submitInvoice,
     'invoices/withdraw': withdrawInvoice,

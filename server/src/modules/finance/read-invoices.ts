@@ -1,3 +1,4 @@
+import { groupBy } from '@erp/domain/core/collections';
 import { found } from '@erp/domain/core/refusal';
 import { dueDatesAt } from '@erp/domain/finance/aging';
 import { invoiceLabel } from '@erp/domain/finance/fields';
@@ -5,8 +6,9 @@ import { upTo } from '@erp/domain/reports/periods';
 import { sql } from 'kysely';
 import type { CompanyCtx, Ctx } from '../../kernel/context';
 import { pageOfRows } from '../../kernel/db/page';
+import { anyOf } from '../../kernel/db/rows';
 import type { UseCase } from '../../kernel/handlers';
-import { filesOf } from '../files/attach';
+import { fileIdsOf, filesOf } from '../files/attach';
 import { searchDocuments } from '../parties/search-documents';
 import { billedBy, describeReceipts } from './bill-receipts';
 
@@ -58,21 +60,36 @@ export const listInvoices: UseCase<'invoices/list'> = async (ctx, { kind, partyI
   });
 };
 
-async function receiptsOn(
-  ctx: Ctx,
-  { id, kind, postedOn, receipts, reversed }: Awaited<ReturnType<typeof describedInvoice>>,
-) {
-  if (kind === 'receivable' || reversed) return [];
-  const covered = postedOn ? await billedBy(ctx, id) : receipts;
+type Bill = Pick<Awaited<ReturnType<typeof describedInvoice>>, 'id' | 'kind' | 'postedOn' | 'receipts' | 'reversed'>;
+
+/** The receipt lines that each bill covers, by its id. */
+async function receiptsOn(ctx: Ctx, invoices: Bill[]) {
+  const bills = invoices.filter(({ kind, reversed }) => kind !== 'receivable' && !reversed);
+  const postedIds = bills.flatMap(({ id, postedOn }) => (postedOn ? id : []));
+  const covered = [
+    ...(postedIds.length ? await billedBy(ctx, postedIds) : []),
+    ...bills.flatMap(({ id, postedOn, receipts }) =>
+      postedOn ? [] : receipts.map((line) => ({ ...line, sourceId: id })),
+    ),
+  ];
   const described = await describeReceipts(
     ctx,
     covered.map((line) => line.moveId),
   );
-  return covered.flatMap((line) => {
+  const lines = covered.flatMap((line) => {
     const receipt = described.get(line.moveId);
     return receipt ? { ...receipt, ...line } : [];
   });
+  return groupBy(lines, (line) => line.sourceId);
 }
+
+const settlementsOf = (ctx: Ctx) =>
+  ctx.db
+    .selectFrom('settlements')
+    .innerJoin('payments', 'payments.id', 'settlements.paymentId')
+    .select(['invoiceId', 'paymentId', 'number', 'type', 'settlements.date', 'settlements.amount'])
+    .orderBy('settlements.date')
+    .orderBy('settlements.id');
 
 export async function describedInvoice(ctx: Ctx, id: string) {
   const invoice = ctx.db
@@ -99,20 +116,32 @@ export const getInvoice: UseCase<'invoices/get'> = async (ctx, { id }) => {
   const [invoice, files, settlements] = await Promise.all([
     describedInvoice(ctx, id),
     filesOf(ctx, id),
-    ctx.db
-      .selectFrom('settlements')
-      .innerJoin('payments', 'payments.id', 'settlements.paymentId')
-      .select(['paymentId', 'number', 'type', 'settlements.date', 'settlements.amount'])
-      .where('invoiceId', '=', id)
-      .orderBy('settlements.date')
-      .orderBy('settlements.id')
-      .execute(),
+    settlementsOf(ctx).where('invoiceId', '=', id).execute(),
   ]);
   return {
     ...invoice,
     files,
     fileIds: files.map((file) => file.id),
     settlements,
-    receipts: await receiptsOn(ctx, invoice),
+    receipts: (await receiptsOn(ctx, [invoice])).get(id) ?? [],
   };
 };
+
+export async function invoicesWithLines(ctx: Ctx, ids: string[]) {
+  const [invoices, allSettlements] = await Promise.all([
+    ctx.db
+      .selectFrom('invoices')
+      .select(['id', 'kind', 'series', 'number', 'lines', 'postedOn', 'receipts', 'reversed'])
+      .select([partyName, fileIdsOf('invoices.id').as('fileIds')])
+      .where('id', '=', anyOf(ids))
+      .execute(),
+    settlementsOf(ctx).where('invoiceId', '=', anyOf(ids)).execute(),
+  ]);
+  const settlements = groupBy(allSettlements, (settlement) => settlement.invoiceId);
+  const receipts = await receiptsOn(ctx, invoices);
+  return invoices.map((invoice) => ({
+    ...invoice,
+    settlements: settlements.get(invoice.id) ?? [],
+    receipts: receipts.get(invoice.id) ?? [],
+  }));
+}

@@ -35,7 +35,7 @@ export function imports(onLeaving: OnLeaving): ServerModule<typeof importsContra
       'invoices/readXml': readXml,
       'invoices/importXml': importXml,
       'exports/workbook': exportQuery,
-      'exports/all': exportAll,
+      'exports/all': exportAll(),
       'exports/stockLots': listStockLots,
       'exports/recordIds': listRecordIds,
     },

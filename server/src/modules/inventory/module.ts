@@ -1,4 +1,5 @@
 import type { inventoryContract } from '@erp/domain/inventory/contract';
+import { withMany } from '../../kernel/documents/many-records';
 import type { ServerModule } from '../../kernel/handlers';
 import { expiryAlert } from './expiry-alert';
 import { moveStock, postStockVoucher } from './move-stock';
@@ -8,7 +9,7 @@ import { voucherPdf } from './print/voucher-pdf';
 import { countLowStock, getItem, listItems } from './read-items';
 import { countExpiring, listExpiring, stockByItem, stockByLocation } from './read-lots';
 import { stockCard } from './read-moves';
-import { getVoucher, listVouchers } from './read-vouchers';
+import { getVoucher, listVouchers, vouchersWithLines } from './read-vouchers';
 import { resolveScan } from './resolve-scan';
 import { returnToSupplier } from './return-to-supplier';
 import { reverseVoucher } from './reverse-voucher';
@@ -40,7 +41,7 @@ export const inventory: ServerModule<typeof inventoryContract> = {
     'stock/reportPdf': stockReportPdf,
     'stock/move': moveStock,
     'vouchers/list': listVouchers,
-    'vouchers/get': getVoucher,
+    'vouchers/get': withMany<'vouchers/get'>(getVoucher, vouchersWithLines),
     'vouchers/pdf': voucherPdf,
     'vouchers/post': postStockVoucher,
     'vouchers/reverse': reverseVoucher,

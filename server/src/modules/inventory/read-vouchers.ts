@@ -1,4 +1,4 @@
-import { indexById } from '@erp/domain/core/collections';
+import { groupBy, indexById } from '@erp/domain/core/collections';
 import { found } from '@erp/domain/core/refusal';
 import { itemFields } from '@erp/domain/inventory/items';
 import { isStandingPurchase, voucherLabel, type VoucherLine } from '@erp/domain/inventory/vouchers';
@@ -62,15 +62,29 @@ function withLegsJoined(lines: VoucherLine[]): VoucherLine[] {
     });
 }
 
+const voucherLines = (ctx: CompanyCtx) =>
+  movesOf(ctx)
+    .innerJoin('items', 'items.id', 'move.itemId')
+    .select([...itemNameColumns, 'move.overrideReason'])
+    .orderBy('move.seq');
+
+export async function vouchersWithLines(ctx: CompanyCtx, ids: string[]) {
+  const [vouchers, moves] = await Promise.all([
+    ctx.db
+      .selectFrom('stockVouchers')
+      .select(['id', 'number', 'date', 'purpose', 'note', 'person'])
+      .where('id', '=', anyOf(ids))
+      .execute(),
+    voucherLines(ctx).where('move.voucherId', '=', anyOf(ids)).execute(),
+  ]);
+  const lines = groupBy(moves, (move) => move.voucherId);
+  return vouchers.map((voucher) => ({ ...voucher, lines: withLegsJoined(lines.get(voucher.id) ?? []) }));
+}
+
 export const getVoucher: UseCase<'vouchers/get'> = async (ctx, { id }) => {
   const [row, moves] = await Promise.all([
     vouchersOf(ctx).where('id', '=', id).executeTakeFirst(),
-    movesOf(ctx)
-      .innerJoin('items', 'items.id', 'move.itemId')
-      .select([...itemNameColumns, 'move.overrideReason'])
-      .where('move.voucherId', '=', id)
-      .orderBy('move.seq')
-      .execute(),
+    voucherLines(ctx).where('move.voucherId', '=', id).execute(),
   ]);
   const voucher = found(row, voucherLabel);
   const earlierIds = [voucher.reversesId, voucher.sourceId].flatMap((each) => each ?? []);

@@ -1,5 +1,5 @@
 import type { Input } from '@erp/domain/contract';
-import { groupBy } from '@erp/domain/core/collections';
+import { groupBy, indexById } from '@erp/domain/core/collections';
 import { sumMoney } from '@erp/domain/core/numbers';
 import { found } from '@erp/domain/core/refusal';
 import { entryLabel, topicOf, type Entry } from '@erp/domain/ledger/journal';
@@ -49,8 +49,9 @@ async function entriesOf(ctx: Ctx, ids: string[]): Promise<Entry[]> {
   // As posted. Debits first would give away the sign of a hidden amount.
   const inOrder = allLines.sort((a, b) => a.lineNo - b.lineNo);
   const linesOf = groupBy(inOrder, (line) => line.entryId);
-  return entries
-    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
+  const byId = indexById(entries);
+  return ids
+    .flatMap((id) => byId.get(id) ?? [])
     .map((entry) => {
       const lines = linesOf.get(entry.id) ?? [];
       const amount = sumMoney(lines.map((line) => Math.max(line.amount, 0)));

@@ -1,7 +1,8 @@
 import type { requestsContract } from '@erp/domain/requests/contract';
 import type { Ctx } from '../../kernel/context';
+import { withMany } from '../../kernel/documents/many-records';
 import type { ServerModule } from '../../kernel/handlers';
-import { getRequest, listRequests } from './read-requests';
+import { getRequest, listRequests, visibleRequests } from './read-requests';
 import { cancelRequest } from './settle-request';
 import { submitRequest } from './submit-request';
 import { timeBalanceOf } from './time-balance';
@@ -11,7 +12,7 @@ export const requests: ServerModule<typeof requestsContract> = {
     'requests/submit': submitRequest,
     'requests/cancel': cancelRequest,
     'requests/list': listRequests,
-    'requests/get': getRequest,
+    'requests/get': withMany<'requests/get'>(getRequest, visibleRequests),
     'requests/balance': (ctx: Ctx, { date = ctx.today }) => timeBalanceOf(ctx, ctx.user.id, date),
   },
 };

@@ -3,9 +3,10 @@ import type { Text } from '@erp/domain/core/text';
 import { requestLabel, type Request } from '@erp/domain/requests/entities';
 import type { Ctx } from '../../kernel/context';
 import { pageOfRows } from '../../kernel/db/page';
+import { anyOf } from '../../kernel/db/rows';
 import { foldsToWords } from '../../kernel/db/search';
 import type { UseCase } from '../../kernel/handlers';
-import { visibleApproval } from '../approvals/get-approval';
+import { visibleApproval, visibleApprovals } from '../approvals/get-approval';
 import { fileIdsOf } from '../files/attach';
 import type { RequestRow } from './tables';
 
@@ -29,6 +30,12 @@ export const getRequest: UseCase<'requests/get'> = async (ctx, { id }) => {
   const [request, approval] = await Promise.all([requestById(ctx, id), visibleApproval(ctx, 'refId', id)]);
   return found(approval && request, requestLabel);
 };
+
+export async function visibleRequests(ctx: Ctx, ids: string[]) {
+  const visibleIds = (await visibleApprovals(ctx, ids, 'refId')).map((approval) => approval.refId);
+  const rows = await requests(ctx).where('requests.id', '=', anyOf(visibleIds)).execute();
+  return rows.map((row) => presented(ctx, row));
+}
 
 export const listRequests: UseCase<'requests/list'> = async (ctx, { type, status, ...input }) => {
   const mine = requests(ctx)

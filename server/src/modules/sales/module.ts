@@ -1,4 +1,5 @@
 import type { salesContract } from '@erp/domain/sales/contract';
+import { withMany } from '../../kernel/documents/many-records';
 import type { ServerModule } from '../../kernel/handlers';
 import { getAppointment, listAppointments, remindOfAppointment, saveAppointment } from './appointments';
 import { cancelOrder } from './cancel-order';
@@ -10,8 +11,8 @@ import { listSalesPeople } from './own-records';
 import { planLots } from './plan-lots';
 import { getPolicy, listPolicies, savePolicy } from './policies';
 import { orderPdf, shipmentPdf } from './print';
-import { countOrders, getOrder, listOrders } from './read-orders';
-import { getShipment, listShipments } from './read-shipments';
+import { countOrders, getOrder, listOrders, ordersWithLines } from './read-orders';
+import { getShipment, listShipments, shipmentsWithLines } from './read-shipments';
 import { returnGoods } from './return-goods';
 import { salesReport, salesTotals } from './sales-report';
 import { submitOrder } from './submit-order';
@@ -20,7 +21,7 @@ export const sales: ServerModule<typeof salesContract> = {
   handlers: {
     'orders/list': listOrders,
     'orders/count': countOrders,
-    'orders/get': getOrder,
+    'orders/get': withMany<'orders/get'>(getOrder, ordersWithLines),
     'orders/pdf': orderPdf,
     'orders/submit': submitOrder,
     'orders/confirm': confirmOrder,
@@ -29,7 +30,7 @@ export const sales: ServerModule<typeof salesContract> = {
     'orders/deliver': deliverOrder,
     'orders/return': returnGoods,
     'shipments/list': listShipments,
-    'shipments/get': getShipment,
+    'shipments/get': withMany<'shipments/get'>(getShipment, shipmentsWithLines),
     'shipments/pdf': shipmentPdf,
     'discountPolicies/list': listPolicies,
     'discountPolicies/get': getPolicy,

@@ -1,9 +1,11 @@
 import { manages, worksIn } from '@erp/domain/core/access';
+import { groupBy } from '@erp/domain/core/collections';
 import { found } from '@erp/domain/core/refusal';
 import { orderLabel } from '@erp/domain/sales/fields';
 import { sql } from 'kysely';
 import type { Ctx } from '../../kernel/context';
 import { pageOfRows } from '../../kernel/db/page';
+import { anyOf } from '../../kernel/db/rows';
 import type { UseCase } from '../../kernel/handlers';
 import { itemNameColumns } from '../inventory/read-items';
 import { searchDocuments } from '../parties/search-documents';
@@ -40,15 +42,26 @@ export const countOrders: UseCase<'orders/count'> = (ctx) =>
     .where(sql<boolean>`not delivered and status in ('submitted', 'confirmed')`)
     .executeTakeFirstOrThrow();
 
-export const linesOf = (ctx: Ctx, orderId: string) =>
+const orderLines = (ctx: Ctx) =>
   ctx.db
     .selectFrom('orderLines')
     .innerJoin('items', 'items.id', 'orderLines.itemId')
     .selectAll('orderLines')
     .select(itemNameColumns)
-    .where('orderId', '=', orderId)
-    .orderBy('lineNo')
-    .execute();
+    .orderBy('lineNo');
+
+export const linesOf = (ctx: Ctx, orderId: string) => orderLines(ctx).where('orderId', '=', orderId).execute();
+
+const policyName = sql<string | null>`(select name from discount_policies where id = policy_id)`.as('policyName');
+
+export async function ordersWithLines(ctx: Ctx, ids: string[]) {
+  const [orders, allLines] = await Promise.all([
+    visibleOrders(ctx).select(policyName).where('id', '=', anyOf(ids)).execute(),
+    orderLines(ctx).where('orderId', '=', anyOf(ids)).execute(),
+  ]);
+  const lines = groupBy(allLines, (line) => line.orderId);
+  return orders.map((order) => ({ ...order, lines: lines.get(order.id) ?? [] }));
+}
 
 export const getOrder: UseCase<'orders/get'> = async (ctx, { id }) => {
   const [row, lines, shipments] = await Promise.all([
@@ -56,7 +69,7 @@ export const getOrder: UseCase<'orders/get'> = async (ctx, { id }) => {
       .select([
         sql<string | null>`(select address from parties where id = customer_id)`.as('customerAddress'),
         sql<number | null>`(select credit_limit from parties where id = customer_id)`.as('creditLimit'),
-        sql<string | null>`(select name from discount_policies where id = policy_id)`.as('policyName'),
+        policyName,
       ])
       .where('id', '=', id)
       .executeTakeFirst(),

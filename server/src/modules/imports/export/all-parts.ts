@@ -1,18 +1,25 @@
 import { operationOf, type Input, type ListName, type QueryName } from '@erp/domain/contract';
 import { debtKinds } from '@erp/domain/finance/debts';
 import { msg, type Text } from '@erp/domain/core/text';
+import { unlessWithheld } from '../../../kernel/documents/many-records';
 import type { Reader } from '../../../kernel/handlers';
 import { layouts } from './layouts';
-import { detailsOf, idOf, pagesOf, type Pages } from './read-pages';
+import { idOf, pagesOf, type Pages } from './read-pages';
 import type { Layout } from './table';
 
-/** Records of one query, and the workbooks that are made from them. */
-export interface Part {
+/** The workbooks that are made from the answers of one query. */
+export interface Source {
   query: QueryName;
-  pages(reader: Reader): Pages;
   tables: { title: Text; layout: Layout }[];
   /** The key under which each record has the name of its parent. */
   parentKey?: string;
+}
+
+/** One walk through a list. */
+export interface Part extends Source {
+  pages(reader: Reader, onWithheld: () => void): Pages;
+  /** Each row's own record, for what its list leaves out. */
+  details?: Source;
 }
 
 const usualTable = (query: QueryName, title = operationOf(query).title) => ({ title, layout: layouts[query] ?? {} });
@@ -20,19 +27,27 @@ const usualTable = (query: QueryName, title = operationOf(query).title) => ({ ti
 const listed = (query: ListName, inputs: object[] = [{}]): Part => ({
   query,
   tables: [usualTable(query)],
-  async *pages(reader) {
-    for (const input of inputs) yield* pagesOf(reader, query, input);
+  async *pages(reader, onWithheld) {
+    for (const input of inputs) {
+      try {
+        yield* pagesOf(reader, query, input);
+      } catch (error) {
+        unlessWithheld(error);
+        onWithheld();
+      }
+    }
   },
 });
 
 const withArchived = (query: ListName) => listed(query, [{}, { archived: true }]);
 
-const everyId = (of: Input<'exports/recordIds'>['of']) => listed('exports/recordIds', [{ of }]);
+const idsOf = (part: Part): Part => ({ ...part, tables: [] });
 
-const detailed = ({ pages }: Part, query: QueryName, ...tables: Part['tables']): Part => ({
-  query,
-  tables,
-  pages: (reader) => detailsOf(reader, query, pages(reader)),
+const everyId = (of: Input<'exports/recordIds'>['of']) => idsOf(listed('exports/recordIds', [{ of }]));
+
+const detailed = (part: Part, query: QueryName, ...tables: Part['tables']): Part => ({
+  ...part,
+  details: { query, tables },
 });
 
 /** A list that is read once for each of its parents. */
@@ -40,10 +55,10 @@ const under = (parents: Part, query: ListName, filter: string, naming?: { from: 
   query,
   tables: [usualTable(query)],
   parentKey: naming?.as,
-  async *pages(reader) {
-    for await (const page of parents.pages(reader)) {
+  async *pages(reader, onWithheld) {
+    for await (const page of parents.pages(reader, onWithheld)) {
       for (const parent of page as Record<string, unknown>[]) {
-        for await (const rows of pagesOf(reader, query, { [filter]: idOf(parent) }))
+        for await (const rows of listed(query, [{ [filter]: idOf(parent) }]).pages(reader, onWithheld))
           yield naming ? rows.map((row) => ({ ...(row as object), [naming.as]: parent[naming.from] })) : rows;
       }
     }
@@ -101,9 +116,10 @@ export const allParts: Part[] = [
       'audit/list',
     ] as const
   ).map((query) => listed(query)),
-  ...[invoices, orders, shipments, vouchers, people, lines, productionOrders],
+  people,
+  lines,
 
-  detailed(withArchived('boms/list'), 'boms/get', usualTable('boms/get', operationOf('boms/list').title)),
+  detailed(idsOf(withArchived('boms/list')), 'boms/get', usualTable('boms/get', operationOf('boms/list').title)),
   detailed(
     vouchers,
     'vouchers/get',

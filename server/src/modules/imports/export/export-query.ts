@@ -5,11 +5,10 @@ import { date } from '@erp/domain/core/schemas';
 import { msg } from '@erp/domain/core/text';
 import { MAX_EXPORT_ROWS } from '@erp/domain/exports/contract';
 import { isExportable, isListName } from '@erp/domain/exports/exportable';
-import { writeWorkbook } from '../../../kernel/documents/workbook';
+import { LongSheet, writeWorkbook } from '../../../kernel/documents/workbook';
 import type { Handler, Reader } from '../../../kernel/handlers';
-import type { Cell, Sheet } from '../../../ports';
 import { layouts } from './layouts';
-import { detailsOf, pagesOf, recordLeaves } from './read-pages';
+import { idOf, pagesOf, recordLeaves } from './read-pages';
 import { reportSheets } from './report-sheets';
 import { tableOf } from './table';
 
@@ -21,27 +20,29 @@ const m = {
   ),
 };
 
-async function listSheet(reader: Reader, list: ListName, input: object): Promise<Sheet> {
+async function listWorkbook(reader: Reader, fileName: string, list: ListName, input: object) {
   // A BOM is its lines, which its list leaves out.
   const source = list === 'boms/list' ? 'boms/get' : list;
-  const pages = pagesOf(reader, list, input);
   const { headings, rowsOf } = tableOf(reader, recordLeaves(source), layouts[source] ?? {});
-  const rows: Cell[][] = [];
+  const sheet = new LongSheet(reader, { name: operationOf(list).title[reader.language], headings });
   let count = 0;
-  for await (const records of source === list ? pages : detailsOf(reader, source, pages)) {
+  for await (const listed of pagesOf(reader, list, input)) {
+    const records = source === list ? listed : await reader.readMany(source, listed.map(idOf));
     count += records.length;
-    for (const row of records.flatMap(rowsOf)) rows.push(row);
+    await sheet.add(records.flatMap(rowsOf));
     // Packs and lines make more rows than there are records.
-    if (count > MAX_EXPORT_ROWS || rows.length > 1.5 * MAX_EXPORT_ROWS)
+    if (count > MAX_EXPORT_ROWS || sheet.rowCount > 1.5 * MAX_EXPORT_ROWS)
       throw new Refusal(413, 'too_large', m.tooMany({ limit: numberText(MAX_EXPORT_ROWS) }));
   }
-  return { name: operationOf(list).title[reader.language], headings, rows };
+  return sheet.finish(fileName);
 }
 
 export const exportQuery: Handler<'exports/workbook'> = async (reader, { query, input = {}, title }) => {
   if (!isExportable(query)) throw malformed('query', m.notExportable);
-  const sheets = isListName(query) ? [await listSheet(reader, query, input)] : await reportSheets(reader, query, input);
   const asked = [input.from, input.to, input.asOf].flatMap((day) => date.safeParse(day).data ?? []);
   const days = (asked.length ? asked : [reader.today]).map((day) => dateText(day)[reader.language]);
-  return writeWorkbook(reader, `${title || operationOf(query).title[reader.language]} ${days.join(' – ')}`, sheets);
+  const fileName = `${title || operationOf(query).title[reader.language]} ${days.join(' – ')}`;
+  return isListName(query)
+    ? listWorkbook(reader, fileName, query, input)
+    : writeWorkbook(reader, fileName, await reportSheets(reader, query, input));
 };

@@ -6,8 +6,6 @@ import type { Reader } from '../../../kernel/handlers';
 import { leavesOf } from './leaves';
 
 const PAGE = 200;
-/** Leaves most of the pool's connections to other people. */
-const AT_ONCE = 4;
 
 export type Pages = AsyncIterable<unknown[]>;
 export const idOf = (record: unknown) => (record as { id: string }).id;
@@ -18,18 +16,16 @@ export function recordLeaves(name: QueryName) {
   return leavesOf((isListName(name) && schemaAt(output, ['rows', '0'])) || output);
 }
 
+/** The database reads each page while the one before it is being used. */
 export async function* pagesOf({ read }: Reader, list: ListName, input: object = {}): Pages {
-  let cursor: string | null = null;
-  do {
-    const page = (await read(list, { ...input, cursor, limit: PAGE } as Input<ListName>)) as Page<unknown>;
-    yield page.rows;
-    cursor = page.nextCursor;
-  } while (cursor);
-}
-
-/** Each row's own record, for what its list leaves out. */
-export async function* detailsOf({ read }: Reader, getter: QueryName, pages: Pages): Pages {
-  for await (const rows of pages) {
-    while (rows.length) yield await Promise.all(rows.splice(0, AT_ONCE).map((row) => read(getter, { id: idOf(row) })));
+  const pageAt = (cursor: string | null) =>
+    read(list, { ...input, cursor, limit: PAGE } as Input<ListName>) as Promise<Page<unknown>>;
+  let next: Promise<Page<unknown>> | undefined = pageAt(null);
+  while (next) {
+    const { rows, nextCursor }: Page<unknown> = await next;
+    next = nextCursor ? pageAt(nextCursor) : undefined;
+    // Nobody may come for it.
+    next?.catch(() => {});
+    if (rows.length) yield rows;
   }
 }
