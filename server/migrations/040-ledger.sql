@@ -106,19 +106,21 @@ create table ledger_totals (
 
 create function post_journal_lines() returns trigger language plpgsql as $$
 declare
+  company int := hashtext(current_company()::text);
   free_slot int := 0;
+  broken record;
 begin
-  if exists (select from added group by company_id, entry_id having sum(amount) <> 0) then
-    raise exception 'a journal entry must balance';
-  end if;
-
   perform pg_advisory_xact_lock_shared(books_lock());
-  if (select min(date) from added) <= (select lock_date from companies where id = current_company()) then
+  select sum(amount) <> 0 as is_unbalanced into broken from added group by company_id, entry_id
+  having sum(amount) <> 0 or min(date) <= (select lock_date from companies where id = current_company());
+  if broken.is_unbalanced then
+    raise exception 'a journal entry must balance';
+  elsif found then
     raise check_violation using message = 'the period is closed', constraint = 'journal_lines_open_period';
   end if;
 
   -- Each open transaction adds to rows of its own, so postings neither queue nor deadlock on a total.
-  while not pg_try_advisory_xact_lock(hashtext(current_company()::text), free_slot) loop
+  while not pg_try_advisory_xact_lock(company, free_slot) loop
     free_slot := free_slot + 1;
   end loop;
 

@@ -1,4 +1,5 @@
 import Fastify, { type FastifyServerOptions } from 'fastify';
+import { LRUCache } from 'lru-cache';
 import { AccessTokens } from './kernel/access-tokens';
 import { Changes } from './kernel/changes';
 import type { Deployment, Services } from './kernel/context';
@@ -33,6 +34,7 @@ export async function createServer({ databaseUrl, secretKey, http: httpOptions, 
     ...given,
     keys,
     changes,
+    identities: new LRUCache({ max: 2000 }),
     tokens: new AccessTokens(keys, given.ports.clock, pool),
   };
   const pipeline = new Pipeline(services, handlers);

@@ -1,5 +1,7 @@
 /** Dates are `YYYY-MM-DD` and instants ISO 8601 in UTC. Both compare as text, and neither knows the machine's zone. */
 
+import { remembering } from './remembering';
+
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
@@ -9,19 +11,20 @@ export interface Period {
   to: string;
 }
 
-const formats = new Map<string, Intl.DateTimeFormat>();
+const digits = { year: 'numeric', month: '2-digit', day: '2-digit', hour: '2-digit', minute: '2-digit' } as const;
+
+/** Intl is slow, and nearly every question is about the same few minutes. */
+const clockOf = remembering((timeZone: string) => {
+  const format = new Intl.DateTimeFormat('en-GB', { timeZone, hourCycle: 'h23', ...digits });
+  return remembering((minutes: number) => {
+    const [day, month, year, hour, minute] = format.format(minutes * MINUTE).match(/\d+/g) ?? [];
+    return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  });
+});
 
 /** What the calendar and the clock on the wall show in a zone at an instant. */
-export function wallClock(instant: string, timeZone: string): { date: string; time: string } {
-  let format = formats.get(timeZone);
-  if (!format) {
-    const digits = { year: 'numeric', month: '2-digit', day: '2-digit', hour: '2-digit', minute: '2-digit' } as const;
-    format = new Intl.DateTimeFormat('en-GB', { timeZone, hourCycle: 'h23', ...digits });
-    formats.set(timeZone, format);
-  }
-  const [day, month, year, hour, minute] = format.format(new Date(instant)).match(/\d+/g) ?? [];
-  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
-}
+export const wallClock = (instant: string, timeZone: string): Readonly<{ date: string; time: string }> =>
+  clockOf(timeZone)(Math.floor(Date.parse(instant) / MINUTE));
 
 export const dateIn = (instant: string, timeZone: string): string => wallClock(instant, timeZone).date;
 

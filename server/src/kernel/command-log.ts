@@ -5,7 +5,7 @@ import { ownTag, project, schemaAt } from '@erp/domain/core/schema-walk';
 import { id } from '@erp/domain/core/schemas';
 import { msg } from '@erp/domain/core/text';
 import type { Ctx } from './context';
-import { json, newId } from './db/rows';
+import { insertRows, json, newId } from './db/rows';
 import type { Keys } from './keys';
 
 const reused = msg(
@@ -57,7 +57,7 @@ function rowOf(ctx: Ctx, command: SentCommand, outcome: Outcome) {
     operation: command.name,
     recordId: id.safeParse(command.input.id ?? result?.id).data ?? null,
     recordName: recordNameOf(command.name, result),
-    input: json(withoutSecrets(command.name, 'input', command.input)),
+    input: withoutSecrets(command.name, 'input', command.input),
     at: ctx.now,
     refused: !result,
     clientId: ctx.clientId,
@@ -68,7 +68,7 @@ function rowOf(ctx: Ctx, command: SentCommand, outcome: Outcome) {
 
 /** The last write of a command's transaction. On a repeat the unique `clientId` fails it, and with it the repeat's work. */
 export const logCommand = (ctx: Ctx, command: SentCommand, result: unknown) =>
-  ctx.db.insertInto('commands').values(rowOf(ctx, command, { result: withoutSecrets(command.name, 'output', result) }));
+  insertRows(ctx.db, 'commands', [rowOf(ctx, command, { result: withoutSecrets(command.name, 'output', result) })]);
 
 /** After a try has failed: the outcome that its `clientId` already has, or else this refusal, which is then kept. */
 export async function firstOutcome(
@@ -79,7 +79,7 @@ export async function firstOutcome(
   const row = rowOf(ctx, command, { refusal: { status, code, text, details }, hidden: hiddenFrom(ctx) });
   await ctx.db
     .insertInto('commands')
-    .values(row)
+    .values({ ...row, input: json(row.input) })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   const first = await ctx.db

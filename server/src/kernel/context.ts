@@ -3,6 +3,7 @@ import type { FieldName } from '@erp/domain/core/fields';
 import type { Language } from '@erp/domain/core/text';
 import type { Company, User } from '@erp/domain/identity/entities';
 import type { Role } from '@erp/domain/identity/roles';
+import type { LRUCache } from 'lru-cache';
 import type pg from 'pg';
 import type { Monitor } from '../monitor';
 import type { Ports } from '../ports';
@@ -26,18 +27,29 @@ export interface Services extends Deployment, Monitor {
   keys: Keys;
   tokens: AccessTokens;
   changes: Changes;
+  /** By session. */
+  identities: LRUCache<string, Identity>;
 }
 
+/** Requests share these, so nothing may change them. */
 export interface Member {
-  user: User;
-  role: Role;
-  company: Company;
+  user: Readonly<User>;
+  role: Readonly<Role>;
+  company: Readonly<Company>;
+}
+
+/** Who a session was when it was last read. */
+export interface Identity {
+  email: string;
+  member?: Member;
+  /** Changes with anything in `member`. */
+  version: string | null;
 }
 
 /** One transaction, confined to one company. It carries no ports: nothing waits on the network while rows are locked. */
 export interface CompanyCtx {
   db: Db;
-  company: Company;
+  company: Readonly<Company>;
   now: string;
   /** The company's date, never the server's. */
   today: string;

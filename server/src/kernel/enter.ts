@@ -1,12 +1,13 @@
 import type { Company } from '@erp/domain/identity/entities';
-import type { Member } from './context';
+import type { Identity } from './context';
 import type { Transaction } from './db/transaction';
 import { notSignedIn } from './failures';
 
 // These open every request, so they are plain statements: stored functions took twice as long.
 
-/** Confines the rest of the transaction to the company `c`. Owners and superusers bypass policies, hence the role. */
-const CONFINE = `set_config('erp.company', c.id::text, true) || set_config('role', tenant_role(), true)`;
+/** Confines the rest of the transaction to a company. Owners and superusers bypass policies, hence the role. */
+const confineTo = (companyId: string) =>
+  `set_config('erp.company', ${companyId}, true), set_config('role', tenant_role(), true)`;
 
 const COMPANY = `json_build_object(
   'id', c.id, 'name', c.name, 'currency', c.currency, 'timeZone', c.time_zone, 'taxCode', c.tax_code,
@@ -21,19 +22,30 @@ const ROLE = `json_build_object(
   'id', r.id, 'name', r.name, 'rank', r.rank, 'modules', r.modules, 'manages', r.manages, 'approves', r.approves,
   'alerts', r.alerts, 'approvalLimit', r.approval_limit, 'fieldRules', r.field_rules)`;
 
-const ENTER_COMPANY = `select ${COMPANY}, ${CONFINE} from companies c where c.id = $1`;
+const ENTER_COMPANY = `select ${COMPANY}, ${confineTo('c.id::text')} from companies c where c.id = $1`;
+
+const MEMBER_OF_SESSION = `
+  users u
+  join roles r on (r.company_id, r.id) = (u.company_id, u.role_id)
+  join companies c on c.id = u.company_id
+  where u.email = s.email and u.active`;
+
+/** `xmin` names the transaction that last changed a row. */
+const VERSION = `concat_ws(' ', c.id, u.id, c.xmin, u.xmin, r.xmin)`;
 
 const ENTER_SESSION = `
-  select json_build_object('email', s.email, 'member', entered.member), entered.confined
+  select json_build_object('email', s.email, 'member', entered.member, 'version', entered.version), entered.confined
   from sessions s left join lateral (
-    select json_build_object('user', ${USER}, 'role', ${ROLE}, 'company', ${COMPANY}) as member, ${CONFINE} as confined
-    from users u
-    join roles r on (r.company_id, r.id) = (u.company_id, u.role_id)
-    join companies c on c.id = u.company_id
-    where u.email = s.email and u.active
+    select json_build_object('user', ${USER}, 'role', ${ROLE}, 'company', ${COMPANY}) as member,
+      ${VERSION} as version, concat(${confineTo('c.id::text')}) as confined
+    from ${MEMBER_OF_SESSION}
     limit 1
   ) entered on true
   where s.id = $1`;
+
+const REENTER_SESSION = `select ${confineTo(
+  `coalesce((select c.id::text from sessions s, ${MEMBER_OF_SESSION} and s.id = $1 and ${VERSION} = $2), '')`,
+)}`;
 
 export async function enterCompany(tx: Transaction, companyId: string): Promise<Company> {
   const company = await tx.value<Company | undefined>(ENTER_COMPANY, [companyId]);
@@ -42,8 +54,12 @@ export async function enterCompany(tx: Transaction, companyId: string): Promise<
 }
 
 /** Reads who a session is now and, if they have a company, confines the transaction to it. */
-export async function enterSession(tx: Transaction, sessionId: string): Promise<{ email: string; member?: Member }> {
-  const person = await tx.value<{ email: string; member: Member | null } | undefined>(ENTER_SESSION, [sessionId]);
+export async function enterSession(tx: Transaction, sessionId: string): Promise<Identity> {
+  const person = await tx.value<Identity | undefined>(ENTER_SESSION, [sessionId]);
   if (!person) throw notSignedIn();
-  return { email: person.email, member: person.member ?? undefined };
+  return { ...person, member: person.member ?? undefined };
 }
+
+/** Says whether a session is still this member. If not, it confines the transaction to no company at all. */
+export const reenterSession = async (tx: Transaction, sessionId: string, { version }: Identity): Promise<boolean> =>
+  (await tx.value<string>(REENTER_SESSION, [sessionId, version])) !== '';

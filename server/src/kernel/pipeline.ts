@@ -13,7 +13,7 @@ import { onStreamFault } from './documents/stream-fault';
 import { faultOf, refusalOf } from './failures';
 import { refuseProtectedWrites, withoutHidden } from './field-rules';
 import type { FileReply, Handlers, Outside } from './handlers';
-import { inSession, memberCtx, type Caller } from './scopes';
+import { inLikelySession, inSession, memberCtx, type Caller } from './scopes';
 
 const MAX_IN_FLIGHT = 200;
 const MAX_DEADLOCK_RETRIES = 2;
@@ -140,11 +140,11 @@ export class Pipeline {
   private async perform(call: Call): Promise<Answer> {
     const handler = this.handlerFor(call);
     if (typeof handler === 'function' && operationOf(call.name).kind !== 'download')
-      return this.transact(call, handler);
+      return this.transact(call, handler, inLikelySession);
 
     const { ctx, input } = await inSession(this.services, call.caller, 'read', (session) => this.admit(call, session));
     const outside = this.outside(call, ctx as Ctx);
-    if (typeof handler !== 'function') return this.transact(call, await handler.prepare(outside, input));
+    if (typeof handler !== 'function') return this.transact(call, await handler.prepare(outside, input), inSession);
     const file = (await handler(outside, input)) as FileReply;
     onStreamFault(file, (error) =>
       this.services.report(error, { operation: call.name, companyId: outside.company.id }),
@@ -152,16 +152,21 @@ export class Pipeline {
     return { output: file };
   }
 
-  private async transact(call: Call, useCase: Run, retries = MAX_DEADLOCK_RETRIES): Promise<Answer> {
+  private async transact(
+    call: Call,
+    useCase: Run,
+    scope: typeof inSession,
+    retries = MAX_DEADLOCK_RETRIES,
+  ): Promise<Answer> {
     const { kind, output } = operationOf(call.name);
     try {
-      return await inSession(this.services, call.caller, kind === 'command' ? 'write' : 'read', async (session) => {
+      return await scope(this.services, call.caller, kind === 'command' ? 'write' : 'read', async (session) => {
         const { ctx, input } = await this.admit(call, session);
         const result = await useCase(ctx && call.snapshot ? { ...ctx, ...call.snapshot } : (ctx ?? session), input);
         const { member, tx } = session;
         if (kind === 'command' && member) {
           const command = { name: call.name, input, bytes: call.upload?.bytes, keys: this.services.keys };
-          tx.endWith(logCommand(ctx ?? memberCtx(session), command, result));
+          await logCommand(ctx ?? memberCtx(session), command, result);
         }
         return {
           output: withoutHidden(output, result, member?.role.fieldRules ?? []),
@@ -172,7 +177,7 @@ export class Pipeline {
     } catch (error) {
       if (!(error instanceof pg.DatabaseError && error.code === '40P01' && retries)) throw error;
       this.services.report(error, { operation: call.name, companyId: call.member?.company.id });
-      return this.transact(call, useCase, retries - 1);
+      return this.transact(call, useCase, scope, retries - 1);
     }
   }
 

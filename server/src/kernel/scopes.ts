@@ -3,9 +3,9 @@ import { dateIn } from '@erp/domain/core/dates';
 import { accessTo } from '@erp/domain/core/fields';
 import type { Language } from '@erp/domain/core/text';
 import type { Company } from '@erp/domain/identity/entities';
-import type { CompanyCtx, Ctx, Services, SessionCtx } from './context';
+import type { CompanyCtx, Ctx, Identity, Services, SessionCtx } from './context';
 import { inTransaction, type Mode, type Transaction } from './db/transaction';
-import { enterCompany, enterSession } from './enter';
+import { enterCompany, enterSession, reenterSession } from './enter';
 import { noMembership } from './failures';
 
 function companyCtx(services: Services, tx: Transaction, company: Company): CompanyCtx {
@@ -23,14 +23,16 @@ function companyCtx(services: Services, tx: Transaction, company: Company): Comp
 
 export function memberCtx({ services, tx, member, sessionId, language, clientId }: SessionCtx): Ctx {
   if (!member) throw noMembership();
+  const { user, role, company } = member;
   return {
-    ...companyCtx(services, tx, member.company),
-    ...member,
+    user,
+    role,
     sessionId,
     language,
     clientId,
-    may: (access) => allows(member.role, access),
-    sees: (field) => accessTo(member.role.fieldRules, field) !== 'hidden',
+    may: (access) => allows(role, access),
+    sees: (field) => accessTo(role.fieldRules, field) !== 'hidden',
+    ...companyCtx(services, tx, company),
   };
 }
 
@@ -40,18 +42,54 @@ export interface Caller {
   clientId: string | null;
 }
 
-export async function inSession<Result>(
+type Work<Result> = (session: SessionCtx) => Promise<Result>;
+
+function sessionCtx(services: Services, tx: Transaction, caller: Caller, { email, member }: Identity): SessionCtx {
+  const { sessionId, language, clientId } = caller;
+  return { tx, services, sessionId, language, clientId, email, member };
+}
+
+function announced<Result>([{ services, member, tx }, result]: readonly [SessionCtx, Result]): Result {
+  if (member) services.changes.announce(member.company.id, [...tx.footprint.written]);
+  return result;
+}
+
+export const inSession = <Result>(
   services: Services,
   caller: Caller,
   mode: Mode,
-  work: (session: SessionCtx) => Promise<Result>,
-): Promise<Result> {
-  const { session, result } = await inTransaction(services.pool, mode, async (tx) => {
-    const session: SessionCtx = { tx, services, ...caller, ...(await enterSession(tx, caller.sessionId)) };
-    return { session, result: await work(session) };
-  });
-  if (session.member) services.changes.announce(session.member.company.id, [...session.tx.footprint.written]);
-  return result;
+  work: Work<Result>,
+): Promise<Result> =>
+  inTransaction(services.pool, mode, async (tx) => {
+    const identity = await enterSession(tx, caller.sessionId);
+    if (identity.member) services.identities.set(caller.sessionId, identity);
+    const session = sessionCtx(services, tx, caller, identity);
+    return [session, await work(session)] as const;
+  }).then(announced);
+
+const OUTDATED = new Error('The member has changed');
+
+/**
+ * `inSession` with one round trip less, for work that does nothing outside its transaction.
+ * It starts as who the session last was, while the database checks that. If they have changed, it is undone and run again.
+ */
+export async function inLikelySession<Result>(services: Services, caller: Caller, mode: Mode, work: Work<Result>) {
+  const identity = services.identities.get(caller.sessionId);
+  if (!identity) return inSession(services, caller, mode, work);
+  try {
+    return await inTransaction(services.pool, mode, async (tx) => {
+      const isCurrent = reenterSession(tx, caller.sessionId, identity);
+      const session = sessionCtx(services, tx, caller, identity);
+      const working = work(session);
+      working.catch(() => {});
+      if (!(await isCurrent)) throw OUTDATED;
+      return [session, await working] as const;
+    }).then(announced);
+  } catch (error) {
+    if (error !== OUTDATED) throw error;
+    services.identities.delete(caller.sessionId);
+    return inSession(services, caller, mode, work);
+  }
 }
 
 /** A transaction in a company on nobody's behalf, for jobs. */

@@ -1,7 +1,16 @@
-import { Kysely, PostgresDialect, PostgresQueryCompiler, type PostgresPoolClient } from 'kysely';
+import {
+  DefaultQueryExecutor,
+  DummyDriver,
+  Kysely,
+  PostgresAdapter,
+  PostgresIntrospector,
+  PostgresQueryCompiler,
+  type DatabaseConnection,
+  type Dialect,
+} from 'kysely';
 import pg from 'pg';
 import { camelCase, snakeCase } from './names';
-import type { Db } from './tables';
+import type { Db, Tables, Writer } from './tables';
 
 /** Renames as it writes the SQL. Kysely's CamelCasePlugin copies each query's whole tree, and each row, to do so. */
 class SnakeCaseCompiler extends PostgresQueryCompiler {
@@ -11,12 +20,15 @@ class SnakeCaseCompiler extends PostgresQueryCompiler {
 }
 
 const compiler = new SnakeCaseCompiler();
-
-class SnakeCaseDialect extends PostgresDialect {
-  override createQueryCompiler() {
-    return compiler;
-  }
-}
+const adapter = new PostgresAdapter();
+/** The transaction holds the connection, which leaves a driver nothing to do. */
+const driver = new DummyDriver();
+const dialect: Dialect = {
+  createAdapter: () => adapter,
+  createDriver: () => driver,
+  createIntrospector: (db) => new PostgresIntrospector(db),
+  createQueryCompiler: () => compiler,
+};
 
 function withCamelKeys(value: unknown): unknown {
   if (Array.isArray(value)) return value.map(withCamelKeys);
@@ -38,14 +50,17 @@ function recordsOf({ fields, rows }: pg.QueryArrayResult<unknown[]>) {
   });
 }
 
-/** A query builder whose statements are run by the function given. */
-export function dbOver(run: (text: string, values: unknown[]) => Promise<pg.QueryArrayResult<unknown[]>>): Db {
-  async function query(text: string, values: unknown[]) {
-    const result = await run(text, values);
-    return { command: result.command, rowCount: result.rowCount, rows: recordsOf(result) };
-  }
-  const connection = { query, release() {} } as unknown as PostgresPoolClient;
-  return new Kysely({
-    dialect: new SnakeCaseDialect({ pool: { connect: async () => connection, end: async () => {} } }),
-  });
+/** A query builder that hands each statement to `run` at the moment of `execute()`. */
+export function dbOver(
+  run: (text: string, values: unknown[]) => Promise<pg.QueryArrayResult<unknown[]>>,
+  writer: Writer,
+): Db {
+  const connection = {
+    async executeQuery({ sql, parameters }) {
+      const result = await run(sql, parameters as unknown[]);
+      return { rows: recordsOf(result), numAffectedRows: BigInt(result.rowCount ?? 0) };
+    },
+  } as DatabaseConnection;
+  const executor = new DefaultQueryExecutor(compiler, adapter, { provideConnection: (consume) => consume(connection) });
+  return Object.assign(new Kysely<Tables>({ config: { dialect }, dialect, driver, executor }), writer);
 }

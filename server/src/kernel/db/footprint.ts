@@ -16,10 +16,12 @@ export class Footprint {
 
   add({ words, writes }: Statement, about?: readonly string[]): void {
     this.wordsRead.add(words);
-    for (const table of writes) {
-      if (!about || about.length > MOST_NAMED) this.written.add(table);
-      else for (const id of ['', ...about]) this.written.add(`${table}:${id}`);
-    }
+    for (const table of writes) this.wrote(table, about);
+  }
+
+  wrote(table: string, about?: readonly string[]): void {
+    if (!about || about.length > MOST_NAMED) this.written.add(table);
+    else for (const id of ['', ...about]) this.written.add(`${table}:${id}`);
   }
 
   dependOn(table: TableName): void {

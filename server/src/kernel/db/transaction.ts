@@ -1,9 +1,9 @@
-import type { Compilable } from 'kysely';
-import type pg from 'pg';
+import pg from 'pg';
 import { dbOver } from './dialect';
 import { Footprint } from './footprint';
+import { PendingWrites } from './pending-writes';
 import { statementOf } from './statements';
-import type { Db } from './tables';
+import type { Db, RefusalsByConstraint } from './tables';
 
 const BEGIN = {
   // A query sees one moment, so the figures in its answer agree with each other.
@@ -18,8 +18,6 @@ export interface Transaction {
   dbAbout(ids: readonly string[]): Db;
   /** The first column of the first row, for the kernel's own calls. */
   value<Value>(text: string, values: unknown[]): Promise<Value>;
-  /** Sends a last write together with the commit. If it fails, so does the transaction. */
-  endWith(write: Compilable): void;
   footprint: Footprint;
 }
 
@@ -31,7 +29,7 @@ function gather(client: pg.PoolClient) {
   process.nextTick(() => stream.uncork());
 }
 
-/** Queries started together, as under `Promise.all`, travel together and run in an order that is not promised. */
+/** Statements run in the order in which they were started. Those started together, as under `Promise.all`, travel together. */
 export async function inTransaction<Result>(
   pool: pg.Pool,
   mode: Mode,
@@ -39,24 +37,42 @@ export async function inTransaction<Result>(
 ): Promise<Result> {
   const client = await pool.connect();
   const footprint = new Footprint();
-  const lastWrites: ReturnType<Compilable['compile']>[] = [];
+  const refusals: RefusalsByConstraint = {};
+  // A write's failure reaches whoever waits for the next statement, or for the commit.
+  const writes = new PendingWrites((text, values) => void send(text, values).catch(() => {}));
   let isOpen = true;
   let firstError: unknown;
 
-  async function query(text: string, values: unknown[], about?: readonly string[]) {
+  /** Every statement after a failed one fails too, and only the first says why. */
+  async function fail(error: unknown): Promise<never> {
+    // They wait, so that the first one's caller gets to word the refusal.
+    if (firstError) await new Promise(setImmediate);
+    const refusal = error instanceof pg.DatabaseError ? refusals[error.constraint ?? ''] : undefined;
+    throw (firstError ??= refusal?.() ?? error);
+  }
+
+  function send(text: string, values: unknown[], { name } = statementOf(text)) {
     // A branch left running by a failed `Promise.all` would otherwise write into the next request's transaction.
-    if (!isOpen) throw new Error('This transaction has ended');
+    if (!isOpen) return Promise.reject(new Error('This transaction has ended'));
+    gather(client);
+    return client.query<unknown[]>({ name, text, values, rowMode: 'array' }).catch(fail);
+  }
+
+  function query(text: string, values: unknown[], about?: readonly string[]) {
     const statement = statementOf(text);
     footprint.add(statement, about);
-    gather(client);
-    try {
-      return await client.query<unknown[]>({ name: statement.name, text, values, rowMode: 'array' });
-    } catch (error) {
-      // Statements that travelled with a failed one fail too. They wait, so that its own caller words the refusal.
-      if (firstError) await new Promise(setImmediate);
-      throw (firstError ??= error);
-    }
+    writes.flush();
+    return send(text, values, statement);
   }
+
+  const dbAbout = (about?: readonly string[]) =>
+    dbOver((text, values) => query(text, values, about), {
+      queue(write) {
+        footprint.wrote(write.table, about);
+        writes.add(write);
+      },
+      refuseViolations: (more) => void Object.assign(refusals, more),
+    });
 
   async function end(command: 'commit' | 'rollback') {
     isOpen = false;
@@ -66,15 +82,14 @@ export async function inTransaction<Result>(
       return ended.command;
     } catch (error) {
       client.release(true);
-      throw error;
+      return fail(error);
     }
   }
 
   const tx: Transaction = {
-    db: dbOver(query),
-    dbAbout: (ids) => dbOver((text, values) => query(text, values, ids)),
+    db: dbAbout(),
+    dbAbout,
     value: async <Value>(text: string, values: unknown[]) => (await query(text, values)).rows[0]?.[0] as Value,
-    endWith: (write) => void lastWrites.push(write.compile()),
     footprint,
   };
 
@@ -87,9 +102,9 @@ export async function inTransaction<Result>(
     throw error;
   }
 
-  const writing = Promise.all(lastWrites.map(({ sql, parameters }) => query(sql, [...parameters])));
-  const ending = Promise.all([writing, end('commit')]);
+  writes.flush();
+  const ending = end('commit');
   if (mode === 'read') ending.catch(() => {});
-  else if ((await ending)[1] !== 'COMMIT') throw new Error('A database error was swallowed, so nothing was saved');
+  else if ((await ending) !== 'COMMIT') await fail(new Error('The transaction was rolled back'));
   return result;
 }

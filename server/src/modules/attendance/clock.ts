@@ -9,7 +9,7 @@ import type { Ctx } from '../../kernel/context';
 import { newId } from '../../kernel/db/rows';
 import type { Outside, Staged } from '../../kernel/handlers';
 import { attachFiles, fileUsed } from '../files/attach';
-import { closeOverdueShift, isRunning } from './close-forgotten';
+import { closeOverdueShift, openShiftOf } from './close-forgotten';
 import { readPhoto, scorerFor } from './match-face';
 import { withMessage } from './read-punches';
 import { recordPunch } from './record-punch';
@@ -43,9 +43,9 @@ type Clocking = Input<'attendance/clock'>;
 type Verdict = Pick<PunchRow, 'doubt'> & Partial<PunchRow>;
 
 async function admit(ctx: Ctx, { kind, method }: Clocking) {
-  const [site, running, last] = await Promise.all([
+  const [site, open, last] = await Promise.all([
     ownSite(ctx),
-    ctx.db.selectFrom('shifts').selectAll().where('userId', '=', ctx.user.id).where(isRunning(ctx)).executeTakeFirst(),
+    openShiftOf(ctx, ctx.user.id),
     ctx.db
       .selectFrom('attendance')
       .select('at')
@@ -54,6 +54,7 @@ async function admit(ctx: Ctx, { kind, method }: Clocking) {
       .limit(1)
       .executeTakeFirst(),
   ]);
+  const running = open?.isRunning ? open : undefined;
   if (!site) throw refused('no_site', m.noSite);
   if (site.method !== 'either' && site.method !== method)
     throw refused('wrong_method', m.otherMethod({ site: site.name, method: methodLabels[site.method] }));
@@ -61,7 +62,12 @@ async function admit(ctx: Ctx, { kind, method }: Clocking) {
     throw refused('already_in', m.alreadyIn(wallClock(running.startedAt, ctx.company.timeZone)));
   if (kind === 'out' && !running) throw refused('not_in', m.notIn);
   // A punch that waited for its turn may have read the clock before the one that it follows did.
-  return { site, running, at: latestOf(ctx.now, running?.startedAt ?? '', last?.at ?? '') };
+  return {
+    site,
+    running,
+    isForgotten: open && !running,
+    at: latestOf(ctx.now, running?.startedAt ?? '', last?.at ?? ''),
+  };
 }
 
 function judgeGps(site: Site, { lat, lng, accuracyM, mocked }: Clocking): Verdict {
@@ -90,13 +96,18 @@ async function judgeFace(outside: Outside, input: Clocking): Promise<Verdict> {
 async function punch(ctx: Ctx, input: Clocking, faceVerdict?: Verdict) {
   const { kind, method, photoId } = input;
   const [id, userId] = [newId(), ctx.user.id];
-  await takeTurn(ctx, userId);
-  const [{ site, running, at }] = await Promise.all([admit(ctx, input), closeOverdueShift(ctx, userId)]);
+  const [, { site, running, isForgotten, at }] = await Promise.all([takeTurn(ctx, userId), admit(ctx, input)]);
+  if (isForgotten) await closeOverdueShift(ctx, userId);
   const verdict = faceVerdict ?? judgeGps(site, input);
   if (faceVerdict && photoId)
     await attachFiles(ctx, { refType: 'attendance', refId: id }, [photoId], { field: 'photoId' });
 
-  const shift = running ? { ...running, endedAt: at } : { id: newId(), userId, startedAt: at, endedAt: null };
+  const shift = {
+    id: running?.id ?? newId(),
+    userId,
+    startedAt: running?.startedAt ?? at,
+    endedAt: running ? at : null,
+  };
   const counts = resultOf(verdict.doubt) !== 'rejected';
   if (counts) await saveShift(ctx, shift);
   return withMessage(

@@ -13,6 +13,14 @@ const isOverdue = ({ now }: CompanyCtx) => sql<boolean>`shifts.started_at <= ${l
 /** Open and not yet overdue, so that nothing depends on when the job below last ran. */
 export const isRunning = (ctx: CompanyCtx) => sql<boolean>`(${isOpen} and not ${isOverdue(ctx)})`;
 
+export const openShiftOf = (ctx: CompanyCtx, userId: string) =>
+  ctx.db
+    .selectFrom('shifts')
+    .select(['id', 'startedAt', isRunning(ctx).as('isRunning')])
+    .where('userId', '=', userId)
+    .where(isOpen)
+    .executeTakeFirst();
+
 /** Takes the person's turn, and closes their shift if it has been open too long. */
 export async function closeIfForgotten(ctx: CompanyCtx, userId: string): Promise<void> {
   await takeTurn(ctx, userId);

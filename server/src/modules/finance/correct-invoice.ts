@@ -1,7 +1,6 @@
 import { refused } from '@erp/domain/core/refusal';
 import { msg } from '@erp/domain/core/text';
 import { latestOf } from '@erp/domain/reports/periods';
-import { guardedBy } from '../../kernel/db/rows';
 import type { UseCase } from '../../kernel/handlers';
 import { reverseEntryOf } from '../ledger/reverse-entry';
 import { unbillReceipts } from './bill-receipts';
@@ -63,9 +62,9 @@ export const reverseInvoice: UseCase<'invoices/reverse'> = async (ctx, { id, rea
 
 export const setLegalNumber: UseCase<'invoices/setLegalNumber'> = async (ctx, { id, legalNumber }) => {
   if ((await lockInvoice(ctx, id, ...POSTED)).kind !== 'receivable') throw refused('sales_only', m.salesOnly);
-  await guardedBy(
-    { invoices_legal_number: () => refused('duplicate_invoice', m.numberTaken, { field: 'legalNumber' }) },
-    ctx.db.updateTable('invoices').set({ legalNumber }).where('id', '=', id).execute(),
-  );
+  ctx.db.refuseViolations({
+    invoices_legal_number: () => refused('duplicate_invoice', m.numberTaken, { field: 'legalNumber' }),
+  });
+  await ctx.db.updateTable('invoices').set({ legalNumber }).where('id', '=', id).execute();
   return getInvoice(ctx, { id });
 };

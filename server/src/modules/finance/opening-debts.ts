@@ -5,7 +5,7 @@ import { notFound } from '@erp/domain/core/refusal';
 import { asDebit, partyKindOf } from '@erp/domain/finance/debts';
 import { partyLabels } from '@erp/domain/parties/entities';
 import type { Ctx } from '../../kernel/context';
-import { anyOf, guardedBy, insertRows, newId } from '../../kernel/db/rows';
+import { anyOf, insertRows, newId } from '../../kernel/db/rows';
 import { credit, debit, postEntries, postingDate } from '../ledger/post-entries';
 import { duplicateInvoice } from './save-invoice';
 
@@ -53,7 +53,8 @@ export async function saveOpeningDebts(ctx: Ctx, debts: Debt[]): Promise<{ id: s
   });
 
   const fresh = invoices.filter((invoice) => !known.has(invoiceKey(invoice)));
-  await guardedBy({ invoices_number: duplicateInvoice }, insertRows(ctx.db, 'invoices', fresh));
+  ctx.db.refuseViolations({ invoices_number: duplicateInvoice });
+  await insertRows(ctx.db, 'invoices', fresh);
   await postEntries(
     ctx,
     fresh.map(({ id, kind, partyId, number, date, amount }) => ({

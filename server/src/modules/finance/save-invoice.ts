@@ -5,7 +5,7 @@ import { msg } from '@erp/domain/core/text';
 import { partyKindOf } from '@erp/domain/finance/debts';
 import { invoiceDraft, invoiceName } from '@erp/domain/finance/invoices';
 import type { Ctx } from '../../kernel/context';
-import { guardedBy, insertRows, newId, upsertRows } from '../../kernel/db/rows';
+import { insertRows, newId, upsertRows } from '../../kernel/db/rows';
 import type { UseCase } from '../../kernel/handlers';
 import { idTaken, submitForApproval } from '../approvals/submit';
 import { withdrawApproval } from '../approvals/withdraw';
@@ -74,7 +74,8 @@ async function saveDraft(ctx: Ctx, { id = newId(), ...changes }: Input<'invoices
   };
   // A new draft must not overwrite one that a rival has just submitted under the same id.
   const write = before ? upsertRows : insertRows;
-  await guardedBy({ invoices_number: duplicateInvoice }, write(ctx.db, 'invoices', [invoice]));
+  ctx.db.refuseViolations({ invoices_number: duplicateInvoice });
+  await write(ctx.db, 'invoices', [invoice]);
   if (fileIds) await attach(ctx, id, fileIds);
   return { ...invoice, partyName: party.name };
 }

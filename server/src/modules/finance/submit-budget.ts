@@ -7,7 +7,7 @@ import { budgetFields } from '@erp/domain/finance/fields';
 import { categoryLabel } from '@erp/domain/ledger/categories';
 import { standardName } from '@erp/domain/setup/standard-names';
 import type { Ctx } from '../../kernel/context';
-import { guardedBy, insertRows, newId } from '../../kernel/db/rows';
+import { insertRows, newId } from '../../kernel/db/rows';
 import type { UseCase } from '../../kernel/handlers';
 import type { ApprovalKind } from '../approvals/kinds';
 import { submitForApproval } from '../approvals/submit';
@@ -32,12 +32,10 @@ export const submitBudget: UseCase<'budgets/submit'> = async (ctx, draft) => {
   const id = newId();
   const title = m.title({ category: standardName(name), month: monthText(draft.period) });
   const approvalId = await submitForApproval(ctx, { subject: 'budget', refId: id, title, amount: draft.amount });
-  await guardedBy(
-    { budgets_one_a_month: () => refused('budget_pending', m.waiting, { field: 'category' }) },
-    insertRows(ctx.db, 'budgets', [
-      { ...draft, id, status: 'pending', approvalId, userId: ctx.user.id, createdAt: ctx.now },
-    ]),
-  );
+  ctx.db.refuseViolations({ budgets_one_a_month: () => refused('budget_pending', m.waiting, { field: 'category' }) });
+  await insertRows(ctx.db, 'budgets', [
+    { ...draft, id, status: 'pending', approvalId, userId: ctx.user.id, createdAt: ctx.now },
+  ]);
   return getBudget(ctx, { id });
 };
 

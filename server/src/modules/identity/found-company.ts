@@ -4,7 +4,7 @@ import { msg } from '@erp/domain/core/text';
 import { standardRoles } from '@erp/domain/setup/standard-roles';
 import type { Ctx, SessionCtx } from '../../kernel/context';
 import { createNumberSequences } from '../../kernel/db/numbers';
-import { guardedBy, insertRows, newId } from '../../kernel/db/rows';
+import { insertRows, newId } from '../../kernel/db/rows';
 import { noMembership } from '../../kernel/failures';
 import { enterCompany, enterSession } from '../../kernel/enter';
 import { memberCtx } from '../../kernel/scopes';
@@ -40,10 +40,8 @@ export async function foundCompany(session: SessionCtx, input: Input<'company/cr
     language,
     active: true,
   };
-  await guardedBy(
-    { users_active_email: hasCompany },
-    insertRows(tx.db, 'users', [{ ...founder, searchText: userSearchText(founder) }]),
-  );
+  tx.db.refuseViolations({ users_active_email: hasCompany });
+  await insertRows(tx.db, 'users', [{ ...founder, searchText: userSearchText(founder) }]);
 
   session.member = (await enterSession(tx, session.sessionId)).member;
   return memberCtx(session);

@@ -5,7 +5,7 @@ import { fold, msg } from '@erp/domain/core/text';
 import { userDraft, type User } from '@erp/domain/identity/entities';
 import { roleLabel } from '@erp/domain/identity/roles';
 import type { Ctx } from '../../kernel/context';
-import { anyOf, guardedBy, newId, upsertRows } from '../../kernel/db/rows';
+import { anyOf, newId, upsertRows } from '../../kernel/db/rows';
 import { enqueue } from '../../kernel/jobs';
 import { sendInvitation } from './send-invitation';
 import { keepingAnAdministrator } from './administrators';
@@ -55,18 +55,16 @@ export const saveUsers = (ctx: Ctx, drafts: Input<'users/save'>[], onLeaving: On
     // First, since a company can reach only the sessions of its active people.
     if (lostAddresses.length) await ctx.db.deleteFrom('sessions').where('email', '=', anyOf(lostAddresses)).execute();
 
-    await guardedBy(
-      {
-        users_email: emailTaken,
-        users_active_email: emailTaken,
-        users_role: () => notFound(roleLabel),
-        users_manager: () => notFound(m.manager),
-      },
-      upsertRows(
-        ctx.db,
-        'users',
-        users.map((user) => ({ ...user, searchText: userSearchText(user) })),
-      ),
+    ctx.db.refuseViolations({
+      users_email: emailTaken,
+      users_active_email: emailTaken,
+      users_role: () => notFound(roleLabel),
+      users_manager: () => notFound(m.manager),
+    });
+    await upsertRows(
+      ctx.db,
+      'users',
+      users.map((user) => ({ ...user, searchText: userSearchText(user) })),
     );
     const leavers = wereActive.filter((user) => !user.active).map((user) => user.id);
     if (leavers.length) await onLeaving(ctx, leavers);

@@ -2,7 +2,7 @@ import { refused } from '@erp/domain/core/refusal';
 import { msg } from '@erp/domain/core/text';
 import { barcodeKey } from '@erp/domain/inventory/items';
 import type { Ctx } from '../../kernel/context';
-import { anyOf, guardedBy, insertRows } from '../../kernel/db/rows';
+import { anyOf, insertRows } from '../../kernel/db/rows';
 import type { ItemRecord } from './tables';
 
 const m = {
@@ -42,8 +42,6 @@ export async function replaceBarcodes(ctx: Ctx, items: readonly ItemRecord[]): P
   }
 
   const rows = barcodes.map(({ item, code }) => ({ code, itemId: item.id }));
-  await guardedBy(
-    { item_codes_pkey: () => refused('barcode_taken', m.taken, { field: 'barcode' }) },
-    insertRows(ctx.db, 'itemCodes', rows),
-  );
+  ctx.db.refuseViolations({ item_codes_pkey: () => refused('barcode_taken', m.taken, { field: 'barcode' }) });
+  await insertRows(ctx.db, 'itemCodes', rows);
 }

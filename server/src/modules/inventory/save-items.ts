@@ -5,7 +5,7 @@ import { parse, refused } from '@erp/domain/core/refusal';
 import { fold, msg } from '@erp/domain/core/text';
 import { isLow, itemDraft, type Pack } from '@erp/domain/inventory/items';
 import type { Ctx } from '../../kernel/context';
-import { guardedBy, newId, upsertRows } from '../../kernel/db/rows';
+import { newId, upsertRows } from '../../kernel/db/rows';
 import type { UseCase } from '../../kernel/handlers';
 import { lockItems } from './load-stock';
 import { getItem } from './read-items';
@@ -50,10 +50,8 @@ export async function saveItems(ctx: Ctx, drafts: readonly Input<'items/save'>[]
   });
 
   const rows = records.map((record) => ({ ...record, searchText: fold(`${record.sku} ${record.name}`) }));
-  await guardedBy(
-    { items_sku: () => refused('sku_taken', m.skuTaken, { field: 'sku' }) },
-    upsertRows(ctx.db, 'items', rows),
-  );
+  ctx.db.refuseViolations({ items_sku: () => refused('sku_taken', m.skuTaken, { field: 'sku' }) });
+  await upsertRows(ctx.db, 'items', rows);
   const stock = records.map((item) => ({ itemId: item.id, low: isLow(item, before.get(item.id)?.onHand ?? '0') }));
   await Promise.all([upsertRows(ctx.db, 'itemStock', stock, ['itemId']), replaceBarcodes(ctx, records)]);
   return records;

@@ -50,12 +50,12 @@ export class StockBook {
 
   static async open(ctx: Ctx, lines: readonly NamedStock[], happenedAt = ctx.now): Promise<StockBook> {
     const at = happenedAt < ctx.now ? happenedAt : ctx.now;
-    const [items, locations] = await Promise.all([
+    const [items, lots, locations] = await Promise.all([
       lockItems(ctx, unique(lines.map((line) => line.itemId))),
+      // After the locks, or the balances could be those from before a rival's commit.
+      loadLots(ctx, lines, at),
       ctx.db.selectFrom('locations').select(['id', 'warehouseId']).orderBy('seq').execute(),
     ]);
-    // Only once the locks are held, or the balances could be those from before a rival's commit.
-    const lots = await loadLots(ctx, lines, at);
     const history = new LotHistory(ctx, at);
     await history.load(lots.filter((lot) => lot.countedAt && lot.countedAt > at));
     const lotsByItem = groupBy(lots, (lot) => lot.itemId);

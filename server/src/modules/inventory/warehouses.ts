@@ -4,7 +4,7 @@ import { locationDraft, locationLabel, warehouseDraft, warehouseLabel } from '@e
 import { sql } from 'kysely';
 import type { CompanyCtx } from '../../kernel/context';
 import { pageOfRows } from '../../kernel/db/page';
-import { guardedBy, newId, upsertRows } from '../../kernel/db/rows';
+import { newId, upsertRows } from '../../kernel/db/rows';
 import { foldsToWords } from '../../kernel/db/search';
 import type { UseCase } from '../../kernel/handlers';
 
@@ -65,9 +65,7 @@ export const saveLocation: UseCase<'locations/save'> = async (ctx, { id = newId(
   const location = { id, ...parse(locationDraft, { ...existing, ...changes }) };
   if (existing && existing.warehouseId !== location.warehouseId)
     throw refused('location_moved', m.moved, { field: 'warehouseId' });
-  await guardedBy(
-    { locations_code: () => refused('code_taken', m.codeTaken, { field: 'code' }) },
-    upsertRows(ctx.db, 'locations', [location]),
-  );
+  ctx.db.refuseViolations({ locations_code: () => refused('code_taken', m.codeTaken, { field: 'code' }) });
+  await upsertRows(ctx.db, 'locations', [location]);
   return saved.executeTakeFirstOrThrow();
 };

@@ -4,7 +4,7 @@ import { accountDraft, accountLabel } from '@erp/domain/ledger/accounts';
 import { documentAccounts } from '@erp/domain/ledger/journal';
 import type { CompanyCtx } from '../../kernel/context';
 import { brokenCursor, pageOfRows } from '../../kernel/db/page';
-import { anyOf, guardedBy, newId, upsertRows } from '../../kernel/db/rows';
+import { anyOf, newId, upsertRows } from '../../kernel/db/rows';
 import type { UseCase } from '../../kernel/handlers';
 import { namesHold } from './categories';
 
@@ -39,10 +39,8 @@ export const saveAccount: UseCase<'accounts/save'> = async (ctx, { key, ...chang
   const account = before
     ? { ...before, ...changes }
     : { kind: 'money' as const, bankBin: null, bankNumber: null, ...parse(accountDraft, changes), key: newId() };
-  await guardedBy(
-    { accounts_code: () => refused('code_taken', m.codeTaken, { field: 'code' }) },
-    upsertRows(ctx.db, 'accounts', [account], ['key']),
-  );
+  ctx.db.refuseViolations({ accounts_code: () => refused('code_taken', m.codeTaken, { field: 'code' }) });
+  await upsertRows(ctx.db, 'accounts', [account], ['key']);
   return account;
 };
 

@@ -9,7 +9,7 @@ import { standardName } from '@erp/domain/setup/standard-names';
 import { match } from 'ts-pattern';
 import type { Ctx } from '../../kernel/context';
 import { nextNumber } from '../../kernel/db/numbers';
-import { guardedBy, newId } from '../../kernel/db/rows';
+import { newId } from '../../kernel/db/rows';
 import type { UseCase } from '../../kernel/handlers';
 import { accountsOf } from './accounts';
 import { requireCategory } from './categories';
@@ -100,8 +100,6 @@ export const postOpening: UseCase<'journal/postOpening'> = async (ctx, { date, .
 export const reverseManualEntry: UseCase<'journal/reverse'> = async (ctx, { id, reason }) => {
   const [entry, lines] = await Promise.all([getEntry(ctx, { id }), mirrorOf(ctx, id)]);
   if (entry.sourceType !== 'entry' || entry.reversesId) throw refused('not_manual', m.notManual);
-  return guardedBy(
-    { journal_entries_reversed_once: () => refused('already_reversed', m.reversed) },
-    post(ctx, { date: entry.date, memo: reason, reversesId: id, lines }),
-  );
+  ctx.db.refuseViolations({ journal_entries_reversed_once: () => refused('already_reversed', m.reversed) });
+  return post(ctx, { date: entry.date, memo: reason, reversesId: id, lines });
 };

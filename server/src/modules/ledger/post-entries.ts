@@ -7,7 +7,7 @@ import { fold, msg } from '@erp/domain/core/text';
 import type { StandardAccount } from '@erp/domain/ledger/accounts';
 import { sql } from 'kysely';
 import type { Ctx } from '../../kernel/context';
-import { anyOf, guardedBy, insertRows, newId } from '../../kernel/db/rows';
+import { anyOf, insertRows, newId } from '../../kernel/db/rows';
 
 /** Smaller amounts skip the check of balances: it takes 100,000 of them to reach the limit. */
 const LARGE_AMOUNT = 1e10;
@@ -85,16 +85,14 @@ export async function postEntries(ctx: Ctx, entries: readonly Entry[]): Promise<
   );
   if (lines.some((line) => Math.abs(line.amount) > MAX_MONEY)) throw overLimit();
 
+  ctx.db.refuseViolations({ journal_lines_open_period: () => refused('period_closed', justClosed) });
   await Promise.all([
     insertRows(
       ctx.db,
       'journalEntries',
       posted.map(({ lines: _lines, ...entry }) => ({ ...entry, userId: ctx.user.id, createdAt: ctx.now })),
     ),
-    guardedBy(
-      { journal_lines_open_period: () => refused('period_closed', justClosed) },
-      insertRows(ctx.db, 'journalLines', lines),
-    ),
+    insertRows(ctx.db, 'journalLines', lines),
   ]);
   const large = lines.filter((line) => Math.abs(line.amount) >= LARGE_AMOUNT);
   if (large.length) await refuseBalancesOverLimit(ctx, unique(large.map((line) => line.account)));

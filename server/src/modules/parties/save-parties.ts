@@ -5,7 +5,7 @@ import { fold, msg } from '@erp/domain/core/text';
 import { customerDraft, partyLabels, type PartyKind } from '@erp/domain/parties/entities';
 import type { Ctx } from '../../kernel/context';
 import { nextNumbers } from '../../kernel/db/numbers';
-import { anyOf, guardedBy, newId, upsertRows } from '../../kernel/db/rows';
+import { anyOf, newId, upsertRows } from '../../kernel/db/rows';
 import { partiesOf } from './read-parties';
 import type { Party } from './tables';
 
@@ -55,6 +55,7 @@ export async function saveParties(ctx: Ctx, kind: PartyKind, drafts: Input<'cust
   uncoded.forEach((party, index) => (party.code = codes[index] ?? ''));
 
   const rows = parties.map((party) => ({ ...party, searchText: fold(`${party.code} ${party.name}`) }));
-  await guardedBy({ parties_code: codeTaken }, upsertRows(ctx.db, 'parties', rows));
+  ctx.db.refuseViolations({ parties_code: codeTaken });
+  await upsertRows(ctx.db, 'parties', rows);
   return parties;
 }

@@ -8,7 +8,7 @@ import { standardName } from '@erp/domain/setup/standard-names';
 import { match } from 'ts-pattern';
 import type { Ctx } from '../../kernel/context';
 import { nextNumber } from '../../kernel/db/numbers';
-import { guardedBy, insertRows, newId } from '../../kernel/db/rows';
+import { insertRows, newId } from '../../kernel/db/rows';
 import type { UseCase } from '../../kernel/handlers';
 import { submitForApproval } from '../approvals/submit';
 import { calendarOf } from '../calendar/work-calendar';
@@ -76,13 +76,11 @@ export const submitRequest: UseCase<'requests/submit'> = async (ctx, draft) => {
   const defaults = { from: ctx.today, to: ctx.today, startsAtNoon: false, endsAtNoon: false };
   const common = { id, number, type, userId, approvalId, note: draft.note || null, createdAt: ctx.now };
   await insertRows(ctx.db, 'requests', [{ ...defaults, ...common, ...columns, status: 'pending' }]);
-  await guardedBy(
-    { leave_halves_once: () => refused('leave_overlaps', m.overlaps, { field: 'from' }) },
-    insertRows(
-      ctx.db,
-      'leaveHalves',
-      halves.map((half) => ({ ...half, userId, requestId: id })),
-    ),
+  ctx.db.refuseViolations({ leave_halves_once: () => refused('leave_overlaps', m.overlaps, { field: 'from' }) });
+  await insertRows(
+    ctx.db,
+    'leaveHalves',
+    halves.map((half) => ({ ...half, userId, requestId: id })),
   );
   return requestById(ctx, id);
 };
