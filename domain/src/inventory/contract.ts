@@ -62,6 +62,7 @@ const itemOperations = {
       ...sortedBy('name', 'sku', 'onHand', 'price'),
     }),
     output: pageOf(item),
+    sameForEveryone: true,
   }),
   'items/get': query({ title: itemLabel, access: readsStock, input: byId, output: item, sameForEveryone: true }),
   'items/save': command({
@@ -181,6 +182,7 @@ const stockOperations = {
     access: readsVouchers,
     input: listInput.extend({ itemId: id, ...anyPeriod }).check(runsForward),
     output: pageOf(cardLine),
+    sameForEveryone: true,
   }),
   'stock/report': query({
     title: stockReportLabel,
@@ -216,6 +218,7 @@ const voucherOperations = {
     access: auditsStock,
     input: listInput.extend({ type: moveType.optional(), partyId: id.optional(), ...anyPeriod }).check(runsForward),
     output: pageOf(voucherRow),
+    sameForEveryone: true,
   }),
   'vouchers/get': query({
     title: voucherLabel,

@@ -15,6 +15,7 @@ export const partiesContract = {
     access: readsCustomers,
     input: partyList,
     output: pageOf(customer),
+    sameForEveryone: true,
   }),
   'customers/get': query({
     title: partyLabels.customer,
@@ -35,6 +36,7 @@ export const partiesContract = {
     access: dealsWithSuppliers,
     input: partyList,
     output: pageOf(supplier),
+    sameForEveryone: true,
   }),
   'suppliers/get': query({
     title: partyLabels.supplier,

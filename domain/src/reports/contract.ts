@@ -58,6 +58,7 @@ export const reportsContract = {
     access: report.access,
     input: period,
     output: profitAndLoss,
+    sameForEveryone: true,
   }),
   'finance/profitAndLossPdf': download({
     title: msg('Báo cáo lãi lỗ (PDF)', 'Profit and loss as a PDF'),
@@ -104,12 +105,14 @@ export const reportsContract = {
     access: readsDebts,
     input: z.object({ partyId: id }),
     output: eitherKind(({ owed }) => ({ unpaid: owed, overdue: owed, credits: owed })),
+    sameForEveryone: true,
   }),
   'statements/get': query({
     title: msg('Sổ chi tiết công nợ', 'Statement'),
     access: readsDebts,
     input: statementInput.check(runsForward),
     output: eitherKind(({ owed }) => ({ partyName: name, opening: owed, charged: owed, settled: owed, closing: owed })),
+    sameForEveryone: true,
   }),
   'statements/lines': query({
     title: msg('Các dòng của sổ công nợ', 'The lines of a statement'),
@@ -118,6 +121,7 @@ export const reportsContract = {
     output: pageOf(
       eitherKind(({ owed }) => ({ id: z.string(), ...posting, what: words, amount: owed, balance: owed })),
     ),
+    sameForEveryone: true,
   }),
   'statements/pdf': download({
     title: msg('Sổ chi tiết công nợ (PDF)', 'A statement as a PDF'),

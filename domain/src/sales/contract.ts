@@ -52,6 +52,7 @@ const orders = {
       ...sortedBy('number'),
     }),
     output: pageOf(orderRow),
+    sameForEveryone: true,
   }),
   'orders/count': query({
     title: msg('Số đơn đang chờ', 'Orders waiting'),
@@ -60,7 +61,7 @@ const orders = {
     output: z.object({ submitted: z.int(), toDeliver: z.int() }),
     sameForEveryone: true,
   }),
-  'orders/get': query({ title: orderLabel, access: readsOrders, input: byId, output: order }),
+  'orders/get': query({ title: orderLabel, access: readsOrders, input: byId, output: order, sameForEveryone: true }),
   'orders/pdf': download({ title: msg('Đơn hàng (PDF)', 'An order as a PDF'), access: readsOrders, input: byId }),
   'orders/submit': command({
     title: msg('Gửi đơn hàng', 'Submit an order'),
@@ -246,6 +247,7 @@ const reports = {
     input: listInPeriod.extend({ by: z.enum(keysOf(groupingLabels)) }).check(runsForward),
     /** Largest first. Only an item has a quantity and a unit. */
     output: pageOf(salesFigures.extend({ id, name, qty: figure.nullable(), unit: code.nullable() })),
+    sameForEveryone: true,
   }),
   'sales/totals': query({
     title: msg('Tổng doanh số', 'Sales totals'),

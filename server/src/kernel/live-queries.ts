@@ -21,12 +21,15 @@ const IDENTITY_TABLES = new Set(['users', 'roles', 'sessions', 'companies']);
 
 export interface Subscriber {
   request(): Request;
-  sendData(json: string): void;
+  /** Encoded once, for all who share it. */
+  sendData(json: Buffer): void;
   sendRefusal(refusal: Refusal): void;
 }
 
 interface State {
   subscriber: Subscriber;
+  /** What it asks, if everyone of a role gets the same answer. */
+  question?: string;
   companyId?: string;
   /** Known only while nothing about identity has changed since the last run. */
   roleId?: string;
@@ -56,7 +59,9 @@ export class LiveQueries {
   }
 
   subscribe(subscriber: Subscriber): () => void {
-    const state: State = { subscriber, topics: new Set(), dueAt: Infinity, restsUntil: 0 };
+    const { name, body } = subscriber.request();
+    const question = operationOf(name).sameForEveryone && JSON.stringify([name, body]);
+    const state: State = { subscriber, question, topics: new Set(), dueAt: Infinity, restsUntil: 0 };
     this.states.add(state);
     void this.runShared([state]);
     return () => {
@@ -89,12 +94,14 @@ export class LiveQueries {
     this.isRunning = true;
     while (this.stale.size) {
       const now = performance.now();
-      const rested = [...this.stale].filter((state) => state.restsUntil <= now);
-      for (const state of rested) {
+      // Those who could share a run rest as one, or they would stay out of step for as long as the writes go on.
+      const groups = [...groupBy(this.stale, shareKeyOf).values()].filter((group) =>
+        group.every((state) => state.restsUntil <= now),
+      );
+      for (const state of groups.flat()) {
         this.stale.delete(state);
         state.restsUntil = now + REST_MS;
       }
-      const groups = [...groupBy(rested, shareKeyOf).values()];
       const runner = async () => {
         for (let group = groups.shift(); group; group = groups.shift()) await this.runShared(group);
       };
@@ -127,7 +134,7 @@ export class LiveQueries {
   private async serve(first: State, waiting: State[]): Promise<Set<State>> {
     try {
       const { output, member, footprint } = await this.pipeline.run(first.subscriber.request());
-      const json = JSON.stringify(output);
+      const json = Buffer.from(JSON.stringify(output));
       const digest = createHash('sha1').update(json).digest('base64');
       const topics = footprint?.read() ?? new Set();
       const served = waiting.filter((state) => state === first || (member && state.roleId === member.role.id));
@@ -156,7 +163,6 @@ export class LiveQueries {
 }
 
 function shareKeyOf(state: State): unknown {
-  const { name, body, language } = state.subscriber.request();
-  if (!state.roleId || !operationOf(name).sameForEveryone) return state;
-  return JSON.stringify([state.companyId, state.roleId, name, language, body]);
+  const { companyId, roleId, question, subscriber } = state;
+  return roleId && question ? `${companyId} ${roleId} ${subscriber.request().language} ${question}` : state;
 }

@@ -20,6 +20,9 @@ const m = {
   tooMany: msg('Mỗi kết nối theo dõi tối đa {limit} truy vấn.', 'One connection may follow at most {limit} queries.'),
 };
 
+const dataFrame = (id: SubscriptionId, json: Buffer) =>
+  Buffer.concat([Buffer.from(`{"type":"data","id":${JSON.stringify(id)},"data":`), json, Buffer.from('}')]);
+
 function frameOf(text: string): ClientFrame {
   try {
     return parse(clientFrame, JSON.parse(text));
@@ -35,9 +38,9 @@ export function serveSocket(socket: WebSocket, services: Services, live: LiveQue
   let language: Language = 'en';
   let isAlive = true;
 
-  function sendText(text: string) {
+  function sendText(text: string | Buffer) {
     if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
-    else socket.send(text);
+    else socket.send(text, { binary: false });
   }
   const send = (frame: ServerFrame) => sendText(JSON.stringify(frame));
 
@@ -62,7 +65,7 @@ export function serveSocket(socket: WebSocket, services: Services, live: LiveQue
     const body = parse(operationOf(name).input, input ?? {});
     const unsubscribe = live.subscribe({
       request: () => ({ name, body, token, language }),
-      sendData: (json) => sendText(`{"type":"data","id":${JSON.stringify(id)},"data":${json}}`),
+      sendData: (json) => sendText(dataFrame(id, json)),
       sendRefusal: (refusal) => refuse(refusal, id),
     });
     subscriptions.set(id, unsubscribe);

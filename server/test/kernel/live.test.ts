@@ -84,3 +84,32 @@ test('a move runs again only the queries that show its item, or whose rows stock
   await admin.call('items/save', { id: second.id, name: '0' });
   await expect.poll(byName).toMatchObject({ data: { rows: [{ id: second.id, onHand: '10' }] } });
 });
+
+test('people of one role who show the same list share a run of it, and those of another do not', async () => {
+  const { hire, addItem, receive } = await server.company();
+  const item = await addItem({ price: 5000 });
+  const priceless = await hire({
+    modules: ['inventory'],
+    fieldRules: [{ entity: 'Item', field: 'price', access: 'hidden' }],
+  });
+  const people = [await hire('salesRep'), await hire('salesRep'), priceless];
+  const lists = [];
+  for (const person of people) lists.push((await openLive(server.address, person)).subscribe('items/list'));
+  async function receiveOne(onHand) {
+    await receive(item, 1);
+    for (const list of lists) await expect.poll(list).toMatchObject({ data: { rows: [{ onHand }] } });
+  }
+  // By then the news of the hiring, which makes each run alone, has passed.
+  for (const onHand of ['1', '2']) await receiveOne(onHand);
+
+  const { run } = server.pipeline;
+  const numbering = vi.spyOn(server.pipeline, 'run').mockImplementation(async (request) => {
+    const runNo = numbering.mock.calls.length;
+    const answer = await run(request);
+    return { ...answer, output: { ...answer.output, runNo } };
+  });
+  onTestFinished(() => numbering.mockRestore());
+  await receiveOne('3');
+  await expect.poll(() => new Set(lists.map((list) => list().data.runNo)).size).toBe(2);
+  expect(lists.map((list) => list().data.rows[0].price)).toEqual([5000, 5000, undefined]);
+});

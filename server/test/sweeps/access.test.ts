@@ -3,6 +3,7 @@ import { contract, operationNames } from '@erp/domain/contract';
 import { modules } from '@erp/domain/core/access';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { Person } from '../../dev/people';
+import { handlers } from '../../src/modules';
 import { testServer, uniqueEmail } from '../support/test-server';
 import { outsideTheTour, resend, takeTour } from '../tour/tour';
 import { comparable, contentOf, differences } from './observe';
@@ -128,6 +129,25 @@ test('a colleague without modules reads nothing that others wrote', async () => 
   for (const step of reads)
     if (JSON.stringify(contentOf(await resend(step, colleague))).includes('planted in')) leaks.push(step.name);
   expect(leaks).toEqual([]);
+});
+
+test('a query whose subscribers share one answer never asks who its caller is', async () => {
+  const asking = new Set();
+  for (const step of reads.filter(({ name }) => contract[name].sameForEveryone || name === 'notifications/list')) {
+    const useCase = handlers[step.name];
+    const watching = {
+      get(ctx, key) {
+        if (key === 'user' || key === 'sessionId') asking.add(step.name);
+        return ctx[key];
+      },
+    };
+    const watched = vi
+      .spyOn(handlers, step.name)
+      .mockImplementation((ctx, input) => useCase(new Proxy(ctx, watching), input));
+    await resend(step).finally(() => watched.mockRestore());
+  }
+  // That one is personal, and shows that asking is seen.
+  expect([...asking]).toEqual(['notifications/list']);
 });
 
 test('a second company can neither read nor change anything by the first one’s ids', async () => {
