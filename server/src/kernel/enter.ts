@@ -24,28 +24,27 @@ const ROLE = `json_build_object(
 
 const ENTER_COMPANY = `select ${COMPANY}, ${confineTo('c.id::text')} from companies c where c.id = $1`;
 
-const MEMBER_OF_SESSION = `
-  users u
-  join roles r on (r.company_id, r.id) = (u.company_id, u.role_id)
-  join companies c on c.id = u.company_id
-  where u.email = s.email and u.active`;
-
-/** `xmin` names the transaction that last changed a row. */
-const VERSION = `concat_ws(' ', c.id, u.id, c.xmin, u.xmin, r.xmin)`;
+/** Of the user `u`. `xmin` names the transaction that last changed a row. */
+const VERSION = `concat_ws(' ', u.company_id, u.id, u.xmin,
+  (select xmin from roles where (company_id, id) = (u.company_id, u.role_id)),
+  (select xmin from companies where id = u.company_id))`;
 
 const ENTER_SESSION = `
   select json_build_object('email', s.email, 'member', entered.member, 'version', entered.version), entered.confined
   from sessions s left join lateral (
     select json_build_object('user', ${USER}, 'role', ${ROLE}, 'company', ${COMPANY}) as member,
       ${VERSION} as version, concat(${confineTo('c.id::text')}) as confined
-    from ${MEMBER_OF_SESSION}
+    from users u
+    join roles r on (r.company_id, r.id) = (u.company_id, u.role_id)
+    join companies c on c.id = u.company_id
+    where u.email = s.email and u.active
     limit 1
   ) entered on true
   where s.id = $1`;
 
-const REENTER_SESSION = `select ${confineTo(
-  `coalesce((select c.id::text from sessions s, ${MEMBER_OF_SESSION} and s.id = $1 and ${VERSION} = $2), '')`,
-)}`;
+const REENTER_SESSION = `select ${confineTo(`coalesce((
+  select u.company_id::text from users u
+  where u.email = (select email from sessions where id = $1) and u.active and ${VERSION} = $2), '')`)}`;
 
 export async function enterCompany(tx: Transaction, companyId: string): Promise<Company> {
   const company = await tx.value<Company | undefined>(ENTER_COMPANY, [companyId]);
