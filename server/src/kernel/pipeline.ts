@@ -82,8 +82,8 @@ export class Pipeline {
         };
       }
       call = {
-        ...request,
         caller: { sessionId: await this.services.tokens.sessionOf(request.token), language, clientId: null },
+        ...request,
       };
       return await this.withinLimit(call);
     } catch (error) {

@@ -17,6 +17,9 @@ const hasKeptItsMinimum = `not exists (
 const rules = {
   'a lot equals its moves': unequalSums('select id, qty from stock_lots', 'select lot_id, qty from stock_moves'),
   'no lot is negative': 'select id from stock_lots where qty < 0',
+  'only lots and serials expire': `
+    select stock_lots.id from stock_lots join items on items.id = item_id
+    where qty > 0 and expiry is not null and tracking = 'none'`,
   'an item equals its lots': unequalSums(
     'select item_id, on_hand from item_stock',
     'select item_id, qty from stock_lots',

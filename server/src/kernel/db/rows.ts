@@ -1,4 +1,4 @@
-import { CompiledQuery, sql, type Insertable } from 'kysely';
+import { CompiledQuery, sql, type Insertable, type RawBuilder } from 'kysely';
 import { v7 } from 'uuid';
 import { quoted, snakeCase } from './names';
 import type { Db, TableName, Tables } from './tables';
@@ -7,7 +7,7 @@ import type { Db, TableName, Tables } from './tables';
 export const newId = (): string => v7();
 
 /** Write `where('id', '=', anyOf(ids))`. Unlike `in`, it is one prepared statement for any number of values. */
-export const anyOf = <Value>(values: readonly Value[]) => sql<Value>`any(${values})`;
+export const anyOf = <Value>(values: readonly Value[] | RawBuilder<readonly Value[]>) => sql<Value>`any(${values})`;
 
 /** A value for a json column. pg would send a bare array as a PostgreSQL array. */
 export const json = <Value>(value: Value) => sql<Value>`${JSON.stringify(value)}`;

@@ -1,6 +1,7 @@
 import { unique } from '@erp/domain/core/collections';
 import { searchWords } from '@erp/domain/core/text';
 import { sql, type RawBuilder } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { snakeCase } from './names';
 import type { Db, TableName } from './tables';
 
@@ -53,6 +54,9 @@ export interface Search {
   ids?: string[];
 }
 
+/** As the planner estimates them. One that is out of date only picks the slower of two ways to the same rows. */
+const tableLengths = new LRUCache<TableName, number>({ max: 100, ttl: 3000 });
+
 /**
  * `holdsWords` for a long table with an index on `trigrams_of(search_text)`. `alsoIds` match whatever the words.
  * A list that is cheap to walk says up to how many rows that beats the index, in `walkedUpTo`.
@@ -67,25 +71,25 @@ export async function indexedSearch(
   const words = searchWords(search);
   if (!words.length) return { matches: sql`true` };
   const holds = holdsWords(`${table}.searchText`, search);
+  const matches = alsoIds.length ? sql`${holds} or ${sql.ref(`${table}.id`)} = any(${alsoIds}::uuid[])` : holds;
+  const walked = { matches: walkedFor(matches) };
+  if ((tableLengths.get(table) ?? Infinity) <= walkedUpTo) return walked;
+
   const trigrams = unique(words.flatMap(trigramsOf));
   const terms = trigrams.length ? trigrams.map(lexeme) : words.map((word) => `${lexeme(word)}:*`);
   // The index gathers every match of a prefix before it gives the first, so it is not asked for a common one.
-  const { rows } = await sql<{ ids: string[] | null }>`
-    select (
-      select coalesce(json_agg(id), '[]')
-      from search_ids(${snakeCase(table)}, ${terms.join(' & ')}, ${patternsOf(search)}, ${sql.lit(FEW + 1)}) found (id)
-      having count(*) <= ${sql.lit(FEW)}) as ids
-    from pg_class
-    where oid = ${snakeCase(table)}::regclass
-      and case when reltuples > ${walkedUpTo} then ${trigrams.length ? sql`true` : isRare(table, holds)} end`.execute(
-    db,
-  );
-  if (rows[0]?.ids) {
-    const ids = [...rows[0].ids, ...alsoIds];
-    return { matches: isOneOf(table, ids), ids };
-  }
-  const matches = alsoIds.length ? sql`${holds} or ${sql.ref(`${table}.id`)} = any(${alsoIds}::uuid[])` : holds;
-  return { matches: walkedFor(matches) };
+  const { rows } = await sql<{ length: number; ids: string[] | null }>`
+    select reltuples as length, case when reltuples <= ${walkedUpTo} then null
+      when ${trigrams.length ? sql`true` : isRare(table, holds)} then (
+        select coalesce(json_agg(id), '[]')
+        from search_ids(${snakeCase(table)}, ${terms.join(' & ')}, ${patternsOf(search)}, ${sql.lit(FEW + 1)}) found (id)
+        having count(*) <= ${sql.lit(FEW)})
+      end as ids
+    from pg_class where oid = ${snakeCase(table)}::regclass`.execute(db);
+  tableLengths.set(table, rows[0]?.length);
+  if (!rows[0]?.ids) return walked;
+  const ids = [...rows[0].ids, ...alsoIds];
+  return { matches: isOneOf(table, ids), ids };
 }
 
 /** The planner cannot see into `coalesce`. So it expects many matches, and walks the list instead of sorting them. */

@@ -45,6 +45,6 @@ export const postStockVoucher: UseCase<'vouchers/post'> = (ctx, input) => postLi
 
 export const moveStock: UseCase<'stock/move'> = async (ctx, input) => {
   // The input is both the header and the one line, whichever its type.
-  const voucher = await postLines(ctx, { ...input, lines: [input] } as VoucherInput, (lines, work) => lines.map(work));
-  return { ...voucher, onHand: voucher.moves.at(-1)?.onHandAfter ?? '0' };
+  const voucher = await postLines(ctx, { lines: [input], ...input } as VoucherInput, (lines, work) => lines.map(work));
+  return { onHand: voucher.moves.at(-1)?.onHandAfter ?? '0', ...voucher };
 };

@@ -66,8 +66,8 @@ export async function postVoucher(ctx: Ctx, book: StockBook, header: VoucherHead
   const { id = newId(), type = usual.type, account = usual.account, at = book.at, ...rest } = header;
   const stamp = { userId: ctx.user.id, date: book.date };
   const number = await nextNumber(ctx.db, type);
-  const voucher = { ...rest, ...stamp, id, type, number, at: at < ctx.now ? at : ctx.now };
-  const moves = book.moves.splice(0).map((move) => ({ ...move, ...stamp, voucherId: id, clientId: ctx.clientId }));
+  const voucher = { id, type, number, at: at < ctx.now ? at : ctx.now, ...rest, ...stamp };
+  const moves = book.moves.splice(0).map((move) => ({ voucherId: id, clientId: ctx.clientId, ...move, ...stamp }));
   const lines = journalLines(moves, account, header.partyId);
   const crossed = unique(moves.map((move) => book.item(move.itemId))).filter(
     (item) => isLow(item, item.onHand) && !isLow(item, item.openingOnHand),
@@ -80,5 +80,5 @@ export async function postVoucher(ctx: Ctx, book: StockBook, header: VoucherHead
     postEntries(ctx, [{ sourceType: 'voucher', sourceId: id, reference: number, date: book.date, lines }]),
     raiseAlert(ctx, 'lowStock', ...crossed.map(lowStockNotice)),
   ]);
-  return { ...voucher, moves };
+  return { moves, ...voucher };
 }

@@ -1,6 +1,6 @@
 import { found } from '@erp/domain/core/refusal';
 import { barcodeKey, itemFields, itemLabel } from '@erp/domain/inventory/items';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { CompanyCtx } from '../../kernel/context';
 import { pageOfRows } from '../../kernel/db/page';
 import { indexedSearch } from '../../kernel/db/search';
@@ -22,7 +22,7 @@ export const itemColumns = [
   'archived',
 ] as const;
 
-export const stockedItemsOf = (ctx: CompanyCtx) =>
+export const stockedItemsOf = (ctx: Pick<CompanyCtx, 'db'>) =>
   ctx.db
     .selectFrom('items')
     .innerJoin('itemStock', 'itemStock.itemId', 'items.id')
@@ -30,13 +30,15 @@ export const stockedItemsOf = (ctx: CompanyCtx) =>
 
 export const itemNameColumns = ['items.id as itemId', 'items.name as itemName', 'items.sku', 'items.unit'] as const;
 
-/** For a query that joins `itemStock`. */
-export const availableSql = (ctx: CompanyCtx) =>
-  sql<string>`item_stock.on_hand - item_stock.reserved - (
-    select coalesce(sum(expired.qty), 0) from stock_lots expired
-    where expired.item_id = item_stock.item_id and expired.in_stock and expired.expiry < ${ctx.today})`;
+type OnADay = Pick<CompanyCtx, 'db'> & { today: string | RawBuilder<string> };
 
-export const itemsOf = (ctx: CompanyCtx) => stockedItemsOf(ctx).select(availableSql(ctx).as('available'));
+/** For a query that joins `items` and `itemStock`. Only lots and serials expire. */
+export const availableSql = (ctx: OnADay) =>
+  sql<string>`item_stock.on_hand - item_stock.reserved - case items.tracking when 'none' then 0 else (
+    select coalesce(sum(expired.qty), 0) from stock_lots expired
+    where expired.item_id = item_stock.item_id and expired.in_stock and expired.expiry < ${ctx.today}) end`;
+
+export const itemsOf = (ctx: OnADay) => stockedItemsOf(ctx).select(availableSql(ctx).as('available'));
 
 /** Spares a live query the moves of every other item. */
 export const showsStockOf = (ctx: CompanyCtx, itemIds: string[]) =>

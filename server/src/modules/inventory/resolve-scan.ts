@@ -2,6 +2,7 @@ import { indexById, unique } from '@erp/domain/core/collections';
 import { itemFields } from '@erp/domain/inventory/items';
 import { resolveCode, type CodeIndex } from '@erp/domain/inventory/resolve-code';
 import type { Ctx } from '../../kernel/context';
+import { prebuilt, type Blanks } from '../../kernel/db/prebuilt';
 import { anyOf } from '../../kernel/db/rows';
 import type { UseCase } from '../../kernel/handlers';
 import { itemsOf } from './read-items';
@@ -26,14 +27,13 @@ async function lotsByNumber(ctx: Ctx, number: string) {
   });
 }
 
+const itemsByCode = prebuilt(({ db }, { key, today }: Blanks<{ key: string; today: string }>) =>
+  itemsOf({ db, today }).innerJoin('itemCodes', 'itemCodes.itemId', 'items.id').where('itemCodes.code', '=', key),
+);
+
 const codeIndex = (ctx: Ctx): CodeIndex => ({
-  itemByBarcode: (key) =>
-    ctx.sees(itemFields.barcode)
-      ? itemsOf(ctx)
-          .innerJoin('itemCodes', 'itemCodes.itemId', 'items.id')
-          .where('itemCodes.code', '=', key)
-          .executeTakeFirst()
-      : undefined,
+  itemByBarcode: async (key) =>
+    ctx.sees(itemFields.barcode) ? (await itemsByCode(ctx, { key, today: ctx.today }))[0] : undefined,
   itemById: (id) => itemsOf(ctx).where('items.id', '=', id).executeTakeFirst(),
   itemBySku: (sku) => itemsOf(ctx).where('sku', '=', sku).executeTakeFirst(),
   lotsByNumber: (number) => lotsByNumber(ctx, number),

@@ -60,9 +60,9 @@ export class StockBook {
     await history.load(lots.filter((lot) => lot.countedAt && lot.countedAt > at));
     const lotsByItem = groupBy(lots, (lot) => lot.itemId);
     const stocked = items.map((item) => ({
-      ...item,
       openingOnHand: item.onHand,
       lots: new ItemLots(item.id, lotsByItem.get(item.id)),
+      ...item,
     }));
     const date = postingDate(ctx, latestOf(ctx.today, ...unique(items.flatMap((item) => item.lastMoved ?? []))));
     return new StockBook(ctx, at, date, indexById(stocked), indexById(locations), history);

@@ -4,7 +4,7 @@ import { inIssueOrder, takeFrom, totalOf } from '@erp/domain/inventory/lots';
 import type { TransferLine } from '@erp/domain/inventory/stock';
 import type { Ctx } from '../../kernel/context';
 import { sourcesFor } from './issue-stock';
-import { refuseDuplicateSerial, tooLittle } from './lot-rules';
+import { refuseDuplicateSerial, requireTracking, tooLittle } from './lot-rules';
 import type { StockBook } from './stock-book';
 
 const samePlace = msg(
@@ -23,6 +23,7 @@ export function transferStock(ctx: Ctx, book: StockBook, line: TransferLine): vo
   if (totalOf(sources).lt(line.qty)) throw tooLittle(item, totalOf(sources), line.lotId ? named[0]?.balance : line);
 
   for (const { lot, qty } of takeFrom(inIssueOrder(sources, ctx.today), line.qty)) {
+    requireTracking(item, lot.balance);
     const value = book.averageValue(item, qty, lot.balance);
     const destination = item.lots.at({ ...lot.balance, locationId });
     book.move(item, lot.balance, { type: 'transfer', qty: qty.neg(), value: -value });

@@ -65,11 +65,11 @@ async function refuseBalancesOverLimit(ctx: Ctx, accounts: string[]) {
 export async function postEntries(ctx: Ctx, entries: readonly Entry[]): Promise<void> {
   const posted = entries
     .map(({ id = newId(), date = ctx.today, lines, ...entry }) => ({
-      ...entry,
       id,
       date: postingDate(ctx, date),
       searchText: entry.sourceType === 'entry' ? fold(`${entry.reference} ${entry.memo ?? ''}`) : null,
       lines: lines.filter((line) => line.amount),
+      ...entry,
     }))
     .filter((entry) => entry.lines.length);
   const lines = posted.flatMap(({ id, date, lines }) =>
@@ -90,7 +90,7 @@ export async function postEntries(ctx: Ctx, entries: readonly Entry[]): Promise<
     insertRows(
       ctx.db,
       'journalEntries',
-      posted.map(({ lines: _lines, ...entry }) => ({ ...entry, userId: ctx.user.id, createdAt: ctx.now })),
+      posted.map(({ lines: _lines, ...entry }) => ({ userId: ctx.user.id, createdAt: ctx.now, ...entry })),
     ),
     insertRows(ctx.db, 'journalLines', lines),
   ]);
