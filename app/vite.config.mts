@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { build, defineConfig, mergeConfig, type Plugin } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import { chunks } from './web/chunks.mts';
 import { reactNativeWeb } from './web/react-native-web.mts';
 
 const outDir = join(import.meta.dirname, 'dist');
@@ -60,6 +61,12 @@ export default defineConfig(
     root: join(import.meta.dirname, 'web'),
     logLevel: 'warn',
     plugins: [pushWorker, serviceWorker, precompress],
-    build: { outDir, emptyOutDir: true, sourcemap: 'hidden', assetsInlineLimit: 0, chunkSizeWarningLimit: 1200 },
+    build: {
+      outDir,
+      emptyOutDir: true,
+      sourcemap: 'hidden',
+      assetsInlineLimit: 0,
+      rolldownOptions: { output: chunks },
+    },
   }),
 );

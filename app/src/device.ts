@@ -78,6 +78,8 @@ export interface Device extends ClientDevice {
   share(file: DeviceFile): Promise<void>;
   /** A page cannot open the browser's settings. */
   openSettings?: () => void;
+  /** Names the browser's tab after the screen in view. */
+  showTitle?: (title: string) => void;
 }
 
 export const DeviceContext = createContext<Device | undefined>(undefined);

@@ -63,4 +63,5 @@ export const webDevice: Device = {
   hasCameraApp: false,
   pickDocument,
   share: download,
+  showTitle: (title) => void (document.title = [title, 'Erp System'].filter(Boolean).join(' · ')),
 };

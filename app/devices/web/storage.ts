@@ -14,6 +14,9 @@ export function browserStore(name: string, durability: IDBTransactionDurability)
     return opened;
   }
 
+  // Opened now, while the rest of the app loads. A failure is met by the first read.
+  (database = open()).catch(() => {});
+
   const store: UseStore = async (mode, work) =>
     work((await (database ??= open())).transaction('values', mode, { durability }).objectStore('values'));
   return {

@@ -1,5 +1,5 @@
 import { DAY } from '@erp/domain/core/dates';
-import { dehydrate, hydrate, QueryClient, type DehydratedState } from '@tanstack/react-query';
+import { dehydrate, hydrate, QueryClient, type DehydratedState, type QueryKey } from '@tanstack/react-query';
 import { readJson, type Store } from './client-device';
 
 const KEPT_FOR = 14 * DAY;
@@ -19,7 +19,21 @@ export class ReadCache {
     this.queries.getQueryCache().subscribe((event) => {
       if (event.type === 'updated' && event.action.type === 'success' && this.key)
         this.timer ??= setTimeout(() => this.save(), SAVE_DELAY_MS);
+      // A list opens at its top, so the pages of a long scroll go when it is closed.
+      if (event.type === 'observerRemoved' && !event.query.getObserversCount()) {
+        const data = firstPages(event.query.state.data);
+        if (data !== event.query.state.data) event.query.setState({ data });
+      }
     });
+  }
+
+  /** Takes an answer from the live socket. A reply that is still on its way may be older, so it is dropped. */
+  replace(queryKey: QueryKey, data: unknown): void {
+    void this.queries.cancelQueries({ queryKey, exact: true }).then(() => this.queries.setQueryData(queryKey, data));
+  }
+
+  readAgain(queryKey: QueryKey): void {
+    void this.queries.invalidateQueries({ queryKey, exact: true });
   }
 
   async open(prefix: string): Promise<void> {
@@ -55,8 +69,8 @@ export class ReadCache {
 const PAGES_KEPT = 4;
 
 function firstPages(data: unknown): unknown {
-  const { pages, pageParams } = data as { pages?: unknown[]; pageParams?: unknown[] };
-  return pages && pageParams
+  const { pages, pageParams } = (data ?? {}) as { pages?: unknown[]; pageParams?: unknown[] };
+  return pages && pageParams && pages.length > PAGES_KEPT
     ? { pages: pages.slice(0, PAGES_KEPT), pageParams: pageParams.slice(0, PAGES_KEPT) }
     : data;
 }

@@ -1,110 +1,130 @@
 import type { Input, ListName, Output, QueryName, RowOf } from '@erp/domain/contract';
-import type { Page } from '@erp/domain/core/schemas';
 import {
   hashKey,
   keepPreviousData,
+  notifyManager,
   useInfiniteQuery,
   useQuery,
-  type InfiniteData,
   type QueryKey,
-  type UseQueryResult,
+  type RefetchOptions,
 } from '@tanstack/react-query';
-import { createContext, use, useEffect, useMemo } from 'react';
-import type { Client } from './client';
+import { use, useCallback, useMemo, useSyncExternalStore } from 'react';
+import { InViewContext, useWhileInView } from './in-view';
+import { PagedList } from './paged-list';
 import { isPassing } from './transport';
 import { useClient } from './use-client';
-
-/** False while another screen covers this one. Only screens in view subscribe. */
-export const InViewContext = createContext(true);
 
 export interface Asked {
   name: QueryName;
   input?: object;
 }
 
+/** It changes only with the answer, so a read that finds nothing new draws nothing. `useFreshness` tells the rest. */
 export interface Read<Data> {
-  asked?: Asked;
+  asked: Asked;
+  queryKey: QueryKey;
   data?: Data;
   error: Error | null;
-  isFetching: boolean;
-  updatedAt: number;
   retry(): void;
 }
 
-type OnFrame = (client: Client, key: QueryKey, data: unknown) => void;
-
-function useLive(name: QueryName, queryKey: QueryKey, input: unknown, onFrame: OnFrame) {
-  const client = useClient();
-  const isWanted = use(InViewContext) && input !== undefined;
-  const hash = hashKey(queryKey);
-  useEffect(() => {
-    if (!isWanted) return;
-    const key = JSON.parse(hash) as QueryKey;
-    return client.live.subscribe({
-      name,
-      input: key[1],
-      onData: (data) => onFrame(client, key, data),
-      onRefused: () => void client.cache.queries.invalidateQueries({ queryKey: key, exact: true }),
-    });
-  }, [client, name, hash, isWanted, onFrame]);
-  return isWanted;
+interface Query {
+  error: Error | null;
+  refetch: (options?: RefetchOptions) => unknown;
 }
 
-const replaceData: OnFrame = ({ cache: { queries } }, queryKey, data) => {
-  // A reply that is still on its way may be older than this frame.
-  void queries.cancelQueries({ queryKey, exact: true }).then(() => queries.setQueryData(queryKey, data));
-};
+/** The same object for as long as its content is the same. */
+function useSteady<Value extends object>(value: Value | undefined) {
+  const hash = hashKey([value]);
+  return useMemo(() => (JSON.parse(hash) as [Value | null])[0] ?? undefined, [hash]);
+}
 
-const replaceFirstPage: OnFrame = (client, queryKey, page) => {
-  const pages = client.cache.queries.getQueryData<InfiniteData<unknown>>(queryKey)?.pages ?? [];
-  if (pages.length <= 1) replaceData(client, queryKey, { pages: [page], pageParams: [null] });
-  // Rows may have moved from one page to the next, so they are all read again.
-  else if (hashKey([page]) !== hashKey([pages[0]]))
-    void client.cache.queries.invalidateQueries({ queryKey, exact: true }, { cancelRefetch: false });
-};
+/** Only screens in view ask. */
+const useEnabled = (input: unknown) => input !== undefined && use(InViewContext).getState;
 
-function readOf<Data>(
-  query: Pick<UseQueryResult, 'error' | 'isFetching' | 'dataUpdatedAt'> & { refetch(): unknown },
-  data?: Data,
-): Read<Data> {
-  const isRefused = query.error !== null && !isPassing(query.error);
-  return {
-    data: isRefused ? undefined : data,
-    error: query.error,
-    isFetching: query.isFetching,
-    updatedAt: query.dataUpdatedAt,
-    retry: () => void query.refetch(),
-  };
+function useLive({ refetch }: Query, input: unknown, follow: () => () => void) {
+  const isAsked = input !== undefined;
+  useWhileInView(
+    useCallback(
+      (isReturning) => {
+        if (!isAsked) return;
+        if (isReturning) refetch({ cancelRefetch: false });
+        return follow();
+      },
+      [isAsked, refetch, follow],
+    ),
+  );
+}
+
+function answerOf<Data>({ error, refetch }: Query, data?: Data) {
+  const isRefused = error !== null && !isPassing(error);
+  return { data: isRefused ? undefined : data, error, retry: () => void refetch() };
 }
 
 /** A query's answer: cached, then fetched, then live. An input of `undefined` asks nothing. */
-export function useRead<Name extends QueryName>(name: Name, input: Input<Name> | undefined): Read<Output<Name>> {
+export function useRead<Name extends QueryName>(name: Name, given: Input<Name> | undefined): Read<Output<Name>> {
   const client = useClient();
-  const queryKey = [name, input];
-  const enabled = useLive(name, queryKey, input, replaceData);
-  const query = useQuery({ queryKey, enabled, queryFn: () => client.read(name, input as Input<Name>) });
-  return { ...readOf(query, query.data), asked: { name, input } };
+  const input = useSteady(given);
+  const queryKey = useMemo(() => [name, input], [name, input]);
+  const query = useQuery({
+    queryKey,
+    enabled: useEnabled(input),
+    queryFn: () => client.read(name, input as Input<Name>),
+  });
+  const follow = useCallback(
+    () =>
+      client.live.subscribe({
+        name,
+        input,
+        onData: (data) => client.cache.replace(queryKey, data),
+        onRefused: () => client.cache.readAgain(queryKey),
+      }),
+    [client, name, input, queryKey],
+  );
+  useLive(query, input, follow);
+  return { ...answerOf(query, query.data), asked: { name, input }, queryKey };
 }
 
 export interface ListRead<Row> extends Read<Row[]> {
   hasMore: boolean;
-  loadMore(): void;
+  loadMore: () => void;
+  /** A list that can grow long says which rows are in view, and only those are kept live. */
+  showRows: (first: number, last: number) => void;
 }
 
 /** A list's rows, a page at a time. The last rows stay in view while a new search or filter loads. */
-export function useList<Name extends ListName>(name: Name, input: Input<Name> | undefined): ListRead<RowOf<Name>> {
+export function useList<Name extends ListName>(name: Name, given: Input<Name> | undefined): ListRead<RowOf<Name>> {
   const client = useClient();
-  const queryKey = [name, input, 'pages'];
-  const query = useInfiniteQuery({
-    queryKey,
-    enabled: useLive(name, queryKey, input, replaceFirstPage),
-    initialPageParam: null as string | null,
-    queryFn: async ({ pageParam }) =>
-      (await client.read(name, { ...input, cursor: pageParam } as Input<Name>)) as Page<RowOf<Name>>,
-    getNextPageParam: (page) => page.nextCursor,
-    placeholderData: keepPreviousData,
-  });
-  const rows = useMemo(() => query.data?.pages.flatMap((page) => page.rows), [query.data]);
-  const loadMore = () => void (query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage());
-  return { ...readOf(query, rows), asked: { name, input }, hasMore: query.hasNextPage, loadMore };
+  const input = useSteady(given);
+  const list = useMemo(() => new PagedList(client, name, input), [client, name, input]);
+  const query = useInfiniteQuery({ ...list.options(), enabled: useEnabled(input), placeholderData: keepPreviousData });
+  const follow = useCallback(() => list.follow(), [list]);
+  useLive(query, input, follow);
+
+  const pages = query.data?.pages;
+  // Several times as fast as flatMap, which matters at hundreds of pages.
+  const rows = useMemo(() => pages && ([] as RowOf<Name>[]).concat(...pages.map((page) => page.rows)), [pages]);
+  const hasMore = !query.isPlaceholderData && Boolean(pages?.at(-1)?.nextCursor);
+  return {
+    ...answerOf(query, rows),
+    asked: { name, input },
+    queryKey: list.queryKey,
+    hasMore,
+    showRows: (first, last) => list.showRows(first, last),
+    loadMore() {
+      if (!hasMore || list.isLoadingMore) return;
+      list.reachEnd();
+      void query.fetchNextPage();
+    },
+  };
+}
+
+/** Whether a read is being fetched, and when it was last answered. */
+export function useFreshness(read: Read<unknown> | undefined) {
+  const { queries } = useClient().cache;
+  const state = useSyncExternalStore(
+    useCallback((notify) => queries.getQueryCache().subscribe(notifyManager.batchCalls(notify)), [queries]),
+    () => read && queries.getQueryState(read.queryKey),
+  );
+  return { isFetching: state?.fetchStatus === 'fetching', updatedAt: state?.dataUpdatedAt ?? 0 };
 }

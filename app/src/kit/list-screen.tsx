@@ -174,6 +174,7 @@ export function ListScreen<Name extends ListName>({
             onSort={setSorting}
             hasMore={list.hasMore}
             onEndReached={list.loadMore}
+            onRowsInView={list.showRows}
             empty={whenNoRows}
             header={
               header || hasPending ? (

@@ -2,24 +2,27 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { isPassing } from '../data/transport';
-import type { Asked, Read } from '../data/use-read';
+import { useFreshness, type Asked, type Read } from '../data/use-read';
 import { words, type Label } from '../ui/language';
 import { Empty, Skeleton } from '../ui/states';
 import { ReadContext, Screen, type ScreenProps } from './screen';
 import { useExportTool } from './sheet-tools';
 
-/** What stands in for data that has not come: a skeleton, or the error with a way to retry. */
-export function NotLoaded({ read: { error, isFetching, retry } }: { read: Read<unknown> }) {
-  if (!error) return <Skeleton />;
+function Failed({ read, error }: { read: Read<unknown>; error: Error }) {
+  const { isFetching } = useFreshness(read);
   return (
     <Empty
       icon={isPassing(error) ? CloudOff : CircleAlert}
       tone="warning"
       title={error.message}
-      action={{ label: words.retry, kind: 'soft', isBusy: isFetching, onPress: retry }}
+      action={{ label: words.retry, kind: 'soft', isBusy: isFetching, onPress: read.retry }}
     />
   );
 }
+
+/** What stands in for data that has not come: a skeleton, or the error with a way to retry. */
+export const NotLoaded = ({ read }: { read: Read<unknown> }) =>
+  read.error ? <Failed read={read} error={read.error} /> : <Skeleton />;
 
 interface Props<Data> {
   read: Read<Data>;

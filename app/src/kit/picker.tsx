@@ -64,6 +64,7 @@ export function Picker<Name extends ListName>({
         keyOf={keyOf}
         pressOf={(row) => ({ onPress: closingThen(() => onPick(row)) })}
         onEndReached={rows.loadMore}
+        onRowsInView={rows.showRows}
         empty={rows.data ? <Empty {...(search ? noMatches : nothingYet)} /> : <NotLoaded read={rows} />}
       />
     </Sheet>

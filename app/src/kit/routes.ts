@@ -2,8 +2,9 @@ import type { Access } from '@erp/domain/core/access';
 import type { Field } from '@erp/domain/core/fields';
 import type { RecordType } from '@erp/domain/core/records';
 import type { Text } from '@erp/domain/core/text';
-import { createContext, lazy, use, type ComponentType } from 'react';
+import { createContext, use } from 'react';
 import type { Glyph } from '../ui/icon';
+import { Code, type Load } from './code';
 
 /** Text only, since parameters travel in the address. */
 export type Params = Record<string, string | undefined>;
@@ -34,13 +35,11 @@ export function hrefOf({ path, params = {} }: Link): string {
   return `/${path.replace(/:(\w+)/g, (_, key: string) => encodeURIComponent(params[key] ?? ''))}${inQuery.length ? `?${inQuery.join('&')}` : ''}`;
 }
 
-type Load<P> = () => Promise<{ default: ComponentType<P> }>;
-
 export interface ScreenEntry extends Link {
   access: Access;
   /** Fields without which the screen has nothing to show. */
   needs: readonly Field[];
-  Component: ComponentType<Params>;
+  code: Code<Params>;
 }
 
 /** A screen's code loads when it is first opened. */
@@ -53,7 +52,7 @@ export const screen = <P>(
   ...link,
   access,
   needs,
-  Component: lazy(load) as unknown as ComponentType<Params>,
+  code: new Code(load) as unknown as Code<Params>,
 });
 
 export const menuGroups = ['mine', 'sales', 'inventory', 'production', 'finance', 'accounting', 'hr', 'admin'] as const;
@@ -93,14 +92,14 @@ export interface SlotEntry {
   /** Lower comes first. */
   order: number;
   access: Access;
-  Component: ComponentType<{ id: string }>;
+  code: Code<{ id: string }>;
 }
 
 export const inSlot = (slot: SlotName, order: number, access: Access, load: Load<{ id: string }>): SlotEntry => ({
   slot,
   order,
   access,
-  Component: lazy(load),
+  code: new Code(load),
 });
 
 /** All that a module adds to the app, exported by its `feature.ts`. */

@@ -1,11 +1,12 @@
 import { msg } from '@erp/domain/core/text';
 import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Component, Suspense, useDeferredValue, useEffect, useMemo, type ReactNode } from 'react';
+import { Component, Suspense, useMemo, type ReactNode } from 'react';
 import type { Client } from '../data/client';
 import { ClientContext, useMember } from '../data/use-client';
 import { words } from '../ui/language';
 import { Empty, Skeleton } from '../ui/states';
+import { useCode, type Code } from './code';
 import { useFeatures, type Link, type SlotName } from './routes';
 import { Screen } from './screen';
 import { HereContext, useGo } from './use-go';
@@ -38,13 +39,9 @@ class CrashGuard extends Component<{ fallback(retry: () => void): ReactNode; chi
   }
 }
 
-const askedFor = new Set<unknown>();
-
-/** React holds a Suspense fallback for 300 ms once it has shown it. A first load that starts deferred is spared that. */
-function WhenLoaded({ code, fallback, children }: { code: unknown; fallback?: ReactNode; children: ReactNode }) {
-  const isStarted = useDeferredValue(true, askedFor.has(code));
-  useEffect(() => void askedFor.add(code), [code]);
-  return <Suspense fallback={fallback}>{isStarted ? children : fallback}</Suspense>;
+function WhenLoaded<Props extends object>(shown: { code: Code<Props>; props: Props; fallback?: ReactNode }) {
+  const Loaded = useCode(shown.code);
+  return <Suspense fallback={shown.fallback}>{Loaded ? <Loaded {...shown.props} /> : shown.fallback}</Suspense>;
 }
 
 const loading = (
@@ -75,13 +72,11 @@ export function ScreenAt({ link, closePane }: { link: Link; closePane?: () => vo
           )
         }
       >
-        <WhenLoaded code={entry} fallback={loading}>
-          {entry && mayOpen(link) ? (
-            <entry.Component {...link.params} />
-          ) : (
-            notOpened(<Empty icon={Lock} tone="quiet" title={m.closed} detail={m.ask} />)
-          )}
-        </WhenLoaded>
+        {entry && mayOpen(link) ? (
+          <WhenLoaded code={entry.code} props={link.params ?? {}} fallback={loading} />
+        ) : (
+          notOpened(<Empty icon={Lock} tone="quiet" title={m.closed} detail={m.ask} />)
+        )}
       </CrashGuard>
     </HereContext>
   );
@@ -97,9 +92,7 @@ export function Slot({ name, id = '' }: { name: SlotName; id?: string }) {
       (entry, index) =>
         may(entry.access) && (
           <CrashGuard key={index} fallback={() => null}>
-            <WhenLoaded code={entry}>
-              <entry.Component id={id} />
-            </WhenLoaded>
+            <WhenLoaded code={entry.code} props={{ id }} />
           </CrashGuard>
         ),
     );

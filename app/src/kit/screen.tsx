@@ -1,12 +1,13 @@
 import { msg } from '@erp/domain/core/text';
-import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import X from 'lucide-react-native/icons/x';
-import { createContext, use, useEffect, type ReactNode } from 'react';
+import { createContext, use, useCallback, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWhileInView } from '../data/in-view';
 import type { Read } from '../data/use-read';
+import { useDevice } from '../device';
 import { Button, IconButton, type Action } from '../ui/button';
 import type { Glyph } from '../ui/icon';
 import { useT, words, type Label } from '../ui/language';
@@ -66,7 +67,7 @@ export function Screen({
 }: ScreenProps) {
   const styles = useStyles();
   const go = useGo();
-  const navigation = useNavigation();
+  const { showTitle } = useDevice();
   const insets = useSafeAreaInsets();
   const here = use(HereContext);
   const { hasSidebar, hasTables } = useLayout();
@@ -79,7 +80,7 @@ export function Screen({
   const column = { width: '100%', alignSelf: 'center', maxWidth: width === 'full' ? undefined : size[width] } as const;
 
   const pageTitle = useT()(title);
-  useEffect(() => void (isPane || navigation.setOptions({ title: pageTitle })), [navigation, isPane, pageTitle]);
+  useWhileInView(useCallback(() => void (isPane || showTitle?.(pageTitle)), [showTitle, isPane, pageTitle]));
 
   return (
     <KeyboardAvoidingView
@@ -96,7 +97,7 @@ export function Screen({
         <View style={styles.header}>
           {!isTab && !isPane && !(hasSidebar && isInMenu) && (
             <View style={styles.back}>
-              <IconButton label={words.back} icon={ChevronLeft} onPress={go.back} />
+              <IconButton label={words.back} icon={ChevronLeft} leads onPress={go.back} />
             </View>
           )}
           <Stack grow>

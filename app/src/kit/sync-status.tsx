@@ -3,7 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect, useState } from 'react';
 import { useClient, useIsOnline, useOutboxEntries } from '../data/use-client';
-import type { Read } from '../data/use-read';
+import { useFreshness, type Read } from '../data/use-read';
 import { Badge } from '../ui/badge';
 import { joined } from '../ui/language';
 import { Inline } from '../ui/layout';
@@ -42,14 +42,16 @@ export function SyncStatus({ read, showsOutbox }: { read?: Read<unknown>; showsO
   const refused = showsOutbox ? entries.filter((entry) => entry.refusal).length : 0;
   const waiting = entries.filter((entry) => !entry.refusal).length;
   const isWaiting = useHasLasted(waiting > 0) && showsOutbox;
-  const isSyncing = useHasLasted(Boolean(read?.isFetching) && isOnline);
+  const freshness = useFreshness(read);
+  const isSyncing = useHasLasted(freshness.isFetching && isOnline);
   const isStale = !isOnline || Boolean(read?.error && read.data);
   if (!isStale && !isSyncing && !isWaiting && !refused) return null;
 
   // An answer from the local copy is as old as the copy, however lately it was read.
-  const updatedAt = Math.min(read?.updatedAt ?? 0, syncedAt);
+  const updatedAt = Math.min(freshness.updatedAt, syncedAt);
   const lastUpdated =
-    Boolean(read?.data && read.updatedAt) && m.lastUpdated({ time: format.instant(new Date(updatedAt).toISOString()) });
+    Boolean(read?.data && freshness.updatedAt) &&
+    m.lastUpdated({ time: format.instant(new Date(updatedAt).toISOString()) });
   return (
     <Inline wrap gap={0} style={{ columnGap: space(2), paddingHorizontal: space(4), paddingBottom: space(2) }}>
       {isStale && <Badge tone="warning" icon={CloudOff} label={joined(!isOnline && m.offline, lastUpdated)} />}

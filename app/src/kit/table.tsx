@@ -1,11 +1,14 @@
 import { use, type ComponentProps } from 'react';
-import { phoneRowOf, present, TableHeading, TableRow, TableTotals, type ColumnList } from '../ui/columns';
+import { cellsOf, phoneRowOf, present, TableHeading, TableRow, TableTotals, type ColumnList } from '../ui/columns';
 import { Group } from '../ui/group';
 import { words } from '../ui/language';
 import { Fact, Row } from '../ui/row';
 import { useLayout } from '../ui/theme';
 import type { Press } from '../ui/touchable';
+import { useTopFirst } from '../ui/use-top-first';
 import { HereContext } from './use-go';
+
+const ROWS_AT_FIRST = 20;
 
 interface Props<Item> extends Pick<ComponentProps<typeof Group>, 'title' | 'action' | 'footnote'> {
   items: readonly Item[];
@@ -17,12 +20,13 @@ interface Props<Item> extends Pick<ComponentProps<typeof Group>, 'title' | 'acti
 export function Table<Item>({ items, columns: all, pressOf, ...group }: Props<Item>) {
   const isInPane = use(HereContext)?.closePane !== undefined;
   const columns = present(all);
+  const shown = useTopFirst(items, ROWS_AT_FIRST);
   if (useLayout().hasTables && !isInPane) {
     return (
       <Group {...group}>
         <TableHeading columns={columns} />
-        {items.map((item, index) => (
-          <TableRow key={index} columns={columns} item={item} {...pressOf?.(item)} />
+        {shown.map((item, index) => (
+          <TableRow key={index} cells={cellsOf(columns, item)} {...pressOf?.(item)} />
         ))}
         <TableTotals columns={columns} items={items} label={words.total} />
       </Group>
@@ -30,7 +34,7 @@ export function Table<Item>({ items, columns: all, pressOf, ...group }: Props<It
   }
   return (
     <Group {...group}>
-      {items.map((item, index) => (
+      {shown.map((item, index) => (
         <Row key={index} {...phoneRowOf(columns, item)} {...pressOf?.(item)} />
       ))}
       <Fact

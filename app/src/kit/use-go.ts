@@ -2,6 +2,7 @@ import type { RecordType } from '@erp/domain/core/records';
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { createContext, use } from 'react';
 import { useMember } from '../data/use-client';
+import { afterPaint } from '../ui/after-paint';
 import type { Press } from '../ui/touchable';
 import { hrefOf, useFeatures, type Link, type Params } from './routes';
 
@@ -17,8 +18,8 @@ export function useGo() {
   const closePane = use(HereContext)?.closePane;
 
   const isTab = (link: Link) => menu.some((entry) => entry.group === 'tabs' && entry.to.name === link.name);
-  const mayOpen = (link: Link) =>
-    screens.some((entry) => entry.name === link.name && may(entry.access) && entry.needs.every(sees));
+  const openable = (link: Link) =>
+    screens.find((entry) => entry.name === link.name && may(entry.access) && entry.needs.every(sees));
 
   const push = (link: Link) =>
     navigation.dispatch(
@@ -28,15 +29,17 @@ export function useGo() {
     );
 
   /** Spread onto a row, tile or button. It is empty when the role may not open that screen. */
-  const to = (link: Link | undefined): Press =>
-    link && mayOpen(link) ? { href: hrefOf(link), onPress: () => push(link) } : {};
+  function to(link: Link | undefined): Press {
+    const entry = link && openable(link);
+    return entry ? { href: hrefOf(link), onPress: () => push(link), onPressIn: entry.code.loadAhead } : {};
+  }
   const recordLink = (type: RecordType, id: string) => records[type]?.({ id });
 
   return {
     push,
     to,
     isTab,
-    mayOpen,
+    mayOpen: (link: Link) => openable(link) !== undefined,
     recordLink,
     toRecord: (type: RecordType, id: string) => to(recordLink(type, id)),
     replace: (link: Link) =>
@@ -45,6 +48,6 @@ export function useGo() {
       closePane ??
       (() => (navigation.canGoBack() ? navigation.goBack() : navigation.dispatch(StackActions.replace(TABS)))),
     /** Keeps a filter or a period in the address, so that reloading and sharing keep it too. */
-    setParams: (params: Params) => navigation.dispatch(CommonActions.setParams(params)),
+    setParams: (params: Params) => afterPaint(() => navigation.dispatch(CommonActions.setParams(params))),
   };
 }

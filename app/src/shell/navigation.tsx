@@ -10,9 +10,10 @@ import {
   type RouteProp,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useDeferredValue, useMemo, useState } from 'react';
-import { View } from 'react-native';
-import { InViewContext } from '../data/use-read';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { createStore } from 'zustand/vanilla';
+import { InViewContext } from '../data/in-view';
 import { FeaturesContext, type Params, type ScreenEntry } from '../kit/routes';
 import { ScreenAt, Slot } from '../kit/screen-at';
 import { TABS } from '../kit/use-go';
@@ -38,11 +39,28 @@ const linking: LinkingOptions<Screens> = {
   config: { initialRouteName: TABS, screens: { [TABS]: { screens: pathsOf(tabScreens) }, ...pathsOf(stackScreens) } },
 };
 
+// In a browser the navigator would take a covered screen out of the layout, and going back would style, lay out and
+// measure all of it again. Under a transparent one it stays, and is hidden in a way that keeps that work.
+const isWeb = Platform.OS === 'web';
+const stackOptions = { headerShown: false, presentation: isWeb ? 'transparentModal' : 'card' } as const;
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  covered: (isWeb ? { contentVisibility: 'hidden' } : {}) as ViewStyle,
+});
+
 function RouteScreen({ route: { name, params } }: { route: RouteProp<ParamListBase> }) {
   const link = useMemo(() => ({ name, path: paths[name] ?? '', params: params as Params }), [name, params]);
   const screen = useMemo(() => <ScreenAt link={link} />, [link]);
+  const isFocused = useIsFocused();
   // Deferred, so that the new screen is painted before the old one stops its subscriptions.
-  return <InViewContext value={useDeferredValue(useIsFocused())}>{screen}</InViewContext>;
+  const isInView = useDeferredValue(isFocused);
+  const [view] = useState(() => createStore(() => isInView));
+  useEffect(() => view.setState(isInView), [view, isInView]);
+  return (
+    <View style={[styles.screen, !isFocused && styles.covered]}>
+      <InViewContext value={view}>{screen}</InViewContext>
+    </View>
+  );
 }
 
 function TabScreens() {
@@ -55,6 +73,16 @@ function TabScreens() {
     </Tabs.Navigator>
   );
 }
+
+/** Made once, so that the navigator is not drawn a second time when the sidebar follows it. */
+const stack = (
+  <Stack.Navigator screenOptions={stackOptions}>
+    <Stack.Screen name={TABS} component={TabScreens} />
+    {stackScreens.map(({ name }) => (
+      <Stack.Screen key={name} name={name} component={RouteScreen} />
+    ))}
+  </Stack.Navigator>
+);
 
 export function Navigation() {
   const colors = useColors();
@@ -84,17 +112,12 @@ export function Navigation() {
         theme={theme}
         onReady={follow}
         onStateChange={follow}
-        documentTitle={{ formatter: (options) => [options?.title, 'Erp System'].filter(Boolean).join(' · ') }}
+        documentTitle={{ enabled: false }}
       >
         <View style={{ flex: 1, flexDirection: 'row' }}>
           {hasSidebar && <Sidebar trail={trail} />}
           <View role="main" style={{ flex: 1 }}>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
-              <Stack.Screen name={TABS} component={TabScreens} />
-              {stackScreens.map(({ name }) => (
-                <Stack.Screen key={name} name={name} component={RouteScreen} />
-              ))}
-            </Stack.Navigator>
+            {stack}
           </View>
         </View>
         {trail.length > 0 && <Slot name="background" />}

@@ -2,7 +2,7 @@ import { standardName } from '@erp/domain/setup/standard-names';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMember } from '../data/use-client';
@@ -38,7 +38,7 @@ const useStyles = themed((colors) => ({
   current: { backgroundColor: colors.accentSoft },
 }));
 
-function Entry({
+const Entry = memo(function Entry({
   entry: { label, icon, to, useCount },
   isCurrent,
   isOnTop,
@@ -65,7 +65,7 @@ function Entry({
       <CountBadge count={useCount?.()} />
     </Touchable>
   );
-}
+});
 
 export function Sidebar({ trail }: { trail: string[] }) {
   const styles = useStyles();

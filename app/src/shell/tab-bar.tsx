@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 import { useFeatures, type MenuEntry } from '../kit/routes';
+import { useGo } from '../kit/use-go';
 import { CountBadge } from '../ui/badge';
 import { Icon } from '../ui/icon';
 import { useT } from '../ui/language';
@@ -22,7 +23,7 @@ const useStyles = themed((colors) => ({
 }));
 
 function Tab({
-  entry: { label, icon, useCount },
+  entry: { label, icon, to, useCount },
   isCurrent,
   onPress,
 }: {
@@ -35,10 +36,12 @@ function Tab({
   return (
     <Touchable
       fades
+      leads
       role="tab"
       aria-label={useT()(label)}
       aria-selected={isCurrent}
       onPress={onPress}
+      onPressIn={useGo().to(to).onPressIn}
       style={styles.tab}
     >
       <Icon glyph={icon} color={color} size={24} />

@@ -82,7 +82,7 @@ export function IconButton({
   isDisabled,
   kind,
   ...press
-}: Action & { icon: Glyph; count?: number }) {
+}: Action & { icon: Glyph; count?: number; leads?: boolean }) {
   const t = useT();
   const styles = useStyles();
   const { accent } = useColors();

@@ -1,6 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Badge, type Status } from './badge';
 import { Divider } from './group';
 import { Icon } from './icon';
@@ -57,27 +57,55 @@ const useStyles = themed((colors) => ({
     paddingHorizontal: space(4),
   },
   selected: { backgroundColor: colors.accentSoft },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space(1), minHeight: size.target },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space(1),
+    minHeight: size.target,
+    marginVertical: 0,
+    paddingVertical: space(1),
+  },
+  figureHeading: { justifyContent: 'flex-end' },
 }));
 
-const isFigure = <Item,>({ as }: Column<Item>) => as === 'figure' || as === 'number';
+type Shape = Pick<Column<never>, 'as' | 'width'>;
 
-const cellStyle = <Item,>(column: Column<Item>): ViewStyle => ({
-  flex: column.width ?? (column.as === 'title' ? 2 : 1),
-  minWidth: 0,
-  paddingVertical: space(1),
-  justifyContent: isFigure(column) ? 'flex-end' : 'flex-start',
-});
+/** What one row shows in one column. */
+type Content = Shape & { text?: Label | null; status?: Status | false };
 
-function Cell<Item>({ column, text, isStrong }: { column: Column<Item>; text?: Label | null; isStrong?: boolean }) {
+export const cellsOf = <Item,>(columns: readonly Column<Item>[], item: Item): Content[] =>
+  columns.map((column) => ({
+    as: column.as,
+    width: column.width,
+    ...(column.as === 'status' ? { status: column.value(item) } : { text: column.value(item) }),
+  }));
+
+const isFigure = ({ as }: Shape) => as === 'figure' || as === 'number';
+
+const cellStyles = new Map<number, ViewStyle>();
+
+/** Made once for each width, since the web version works out a plain style object anew for every cell. */
+function cellStyle({ as, width: flex = as === 'title' ? 2 : 1 }: Shape) {
+  if (!cellStyles.has(flex))
+    cellStyles.set(
+      flex,
+      StyleSheet.create({
+        cell: { flexGrow: flex, flexShrink: 1, flexBasis: 0, minWidth: 0, marginVertical: space(1) },
+      }).cell,
+    );
+  return cellStyles.get(flex);
+}
+
+function Cell({ text, status, isStrong, ...column }: Content & { isStrong?: boolean }) {
+  if (!text) return <View style={cellStyle(column)}>{status && <Badge {...status} />}</View>;
   return (
     <Txt
       kind={isStrong || column.as === 'title' ? 'label' : 'detail'}
       align={isFigure(column) ? 'right' : undefined}
       lines={2}
-      style={isStrong ? { fontWeight: '600' } : undefined}
+      style={[cellStyle(column), isStrong && { fontWeight: '600' }]}
     >
-      {text ?? ''}
+      {text}
     </Txt>
   );
 }
@@ -103,7 +131,11 @@ export function TableHeading<Item>({
           };
         const Box = sorts ? Touchable : View;
         return (
-          <Box key={index} {...sorts} style={[styles.heading, cellStyle(column)]}>
+          <Box
+            key={index}
+            {...sorts}
+            style={[cellStyle(column), styles.heading, isFigure(column) && styles.figureHeading]}
+          >
             <Txt kind="label" color={isSorted ? 'accent' : 'quiet'} align={isFigure(column) ? 'right' : undefined}>
               {column.label}
             </Txt>
@@ -115,29 +147,15 @@ export function TableHeading<Item>({
   );
 }
 
-export function TableRow<Item>({
-  columns,
-  item,
-  isSelected,
-  ...press
-}: Press & { columns: readonly Column<Item>[]; item: Item; isSelected?: boolean }) {
+export function TableRow({ cells, isSelected, ...press }: Press & { cells: Content[]; isSelected?: boolean }) {
   const styles = useStyles();
   const Box = press.onPress ? Touchable : View;
   return (
     <Box {...press} style={[styles.row, isSelected && styles.selected]}>
       <Divider />
-      {columns.map((column, index) => {
-        const status = column.as === 'status' && column.value(item);
-        return (
-          <View key={index} style={cellStyle(column)}>
-            {column.as === 'status' ? (
-              status && <Badge {...status} />
-            ) : (
-              <Cell column={column} text={column.value(item)} />
-            )}
-          </View>
-        );
-      })}
+      {cells.map((cell, index) => (
+        <Cell key={index} {...cell} />
+      ))}
     </Box>
   );
 }
@@ -158,9 +176,7 @@ export function TableTotals<Item>({
     <View style={styles.row}>
       <Divider />
       {columns.map((column, index) => (
-        <View key={index} style={cellStyle(column)}>
-          <Cell column={column} text={index ? totals[index] : label} isStrong />
-        </View>
+        <Cell key={index} as={column.as} width={column.width} text={index ? totals[index] : label} isStrong />
       ))}
     </View>
   );

@@ -1,11 +1,10 @@
 import { msg } from '@erp/domain/core/text';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
-import { phoneRowOf, TableHeading, TableRow, TableTotals, type Column, type Sorting } from './columns';
+import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { FlatList, View, type ViewToken } from 'react-native';
+import { TableHeading, TableTotals, type Sorting } from './columns';
 import { words } from './language';
-import { Row } from './row';
+import { ListRow, type ListRowProps } from './list-row';
 import { radius, space, themed } from './theme';
-import type { Press } from './touchable';
 
 /** Long enough for a tap or a swipe to land on the row that it began on. */
 const HOLD_AFTER_TOUCH_MS = 400;
@@ -16,9 +15,9 @@ const useStyles = themed((colors) => ({
   list: { flex: 1 },
   content: { paddingHorizontal: space(4), paddingBottom: space(6) },
   pinned: { paddingHorizontal: space(4) },
-  item: { backgroundColor: colors.surface, overflow: 'hidden' },
-  first: { borderTopLeftRadius: radius.group, borderTopRightRadius: radius.group },
-  last: { borderBottomLeftRadius: radius.group, borderBottomRightRadius: radius.group },
+  item: { backgroundColor: colors.surface },
+  first: { borderTopLeftRadius: radius.group, borderTopRightRadius: radius.group, overflow: 'hidden' },
+  last: { borderBottomLeftRadius: radius.group, borderBottomRightRadius: radius.group, overflow: 'hidden' },
   hidesDivider: { marginTop: -1 },
 }));
 
@@ -35,19 +34,52 @@ function useSteadyItems<Item>(items: readonly Item[]) {
   return { steady: held ?? items, touches: { onTouchStart: hold, onTouchEnd: release, onTouchCancel: release } };
 }
 
-export interface DataListProps<Item> {
+/** FlatList refuses a listener that changes, so this one stays and calls the latest. */
+function useViewListener(onRowsInView: DataListProps<never>['onRowsInView']) {
+  const latest = useRef(onRowsInView);
+  useEffect(() => void (latest.current = onRowsInView));
+  return useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
+    const indexes = viewableItems.flatMap(({ index }) => index ?? []);
+    if (indexes.length) latest.current?.(Math.min(...indexes), Math.max(...indexes));
+  }, []);
+}
+
+interface PlaceProps<Item> extends ListRowProps<Item> {
+  item: Item;
+  isSelected: boolean;
+  isTop: boolean;
+  isLast: boolean;
+  totals?: ReactElement | false;
+}
+
+function Place<Item>({ isTop, isLast, totals, ...row }: PlaceProps<Item>) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.item, isTop && styles.first, isLast && styles.last]}>
+      {isTop ? (
+        <View style={styles.hidesDivider}>
+          <ListRow {...row} />
+        </View>
+      ) : (
+        <ListRow {...row} />
+      )}
+      {totals}
+    </View>
+  );
+}
+
+/** FlatList asks for every mounted row each time that it adds a few. */
+const SteadyPlace = memo(Place) as typeof Place;
+
+export interface DataListProps<Item> extends ListRowProps<Item> {
   items: readonly Item[];
-  columns: readonly Column<Item>[];
   keyOf: (item: Item) => string;
-  pressOf?: (item: Item) => Press | undefined;
-  /** Wraps each row, as to make it swipe. */
-  wrapRow?: (row: ReactElement, item: Item) => ReactNode;
-  isTable?: boolean;
   selectedKey?: string;
   sorting?: Sorting;
   onSort?: (sorting: Sorting) => void;
   hasMore?: boolean;
   onEndReached?: () => void;
+  onRowsInView?: (first: number, last: number) => void;
   header?: ReactElement;
   empty?: ReactElement;
 }
@@ -57,40 +89,40 @@ export function DataList<Item>({
   columns,
   keyOf,
   pressOf,
-  wrapRow = (row) => row,
+  wrapRow,
   isTable,
   selectedKey,
   sorting,
   onSort,
   hasMore,
   onEndReached,
+  onRowsInView,
   header,
   empty,
 }: DataListProps<Item>) {
   const styles = useStyles();
   const { steady, touches } = useSteadyItems(items);
 
-  function renderItem({ item, index }: { item: Item; index: number }) {
-    const isLast = index === steady.length - 1;
-    const press = pressOf?.(item);
-    const row = isTable ? (
-      <TableRow columns={columns} item={item} isSelected={keyOf(item) === selectedKey} {...press} />
-    ) : (
-      <Row {...phoneRowOf(columns, item)} {...press} />
-    );
-    return (
-      <View style={[styles.item, !isTable && index === 0 && styles.first, isLast && styles.last]}>
-        <View style={!isTable && index === 0 && styles.hidesDivider}>{wrapRow(row, item)}</View>
-        {isTable && isLast && (
-          <TableTotals
-            columns={columns}
-            items={steady}
-            label={hasMore ? totalSoFar({ count: steady.length }) : words.total}
-          />
-        )}
-      </View>
-    );
-  }
+  const renderItem = useCallback(
+    ({ item, index }: { item: Item; index: number }) => {
+      const isLast = index === steady.length - 1;
+      const totals = isTable && isLast && (
+        <TableTotals
+          columns={columns}
+          items={steady}
+          label={hasMore ? totalSoFar({ count: steady.length }) : words.total}
+        />
+      );
+      return (
+        <SteadyPlace
+          {...{ item, columns, pressOf, wrapRow, isTable, isLast, totals }}
+          isTop={!isTable && index === 0}
+          isSelected={keyOf(item) === selectedKey}
+        />
+      );
+    },
+    [steady, columns, keyOf, pressOf, wrapRow, isTable, selectedKey, hasMore],
+  );
 
   return (
     <View style={styles.list} {...touches}>
@@ -108,10 +140,13 @@ export function DataList<Item>({
         data={steady}
         keyExtractor={keyOf}
         renderItem={renderItem}
-        initialNumToRender={20}
-        windowSize={7}
+        initialNumToRender={isTable ? 16 : 10}
+        maxToRenderPerBatch={6}
+        updateCellsBatchingPeriod={30}
+        windowSize={5}
+        onViewableItemsChanged={useViewListener(onRowsInView)}
         onEndReached={onEndReached}
-        onEndReachedThreshold={1.5}
+        onEndReachedThreshold={2}
         keyboardShouldPersistTaps="handled"
         tabIndex={pressOf ? undefined : 0}
         ListHeaderComponent={isTable ? undefined : header}

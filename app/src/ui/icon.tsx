@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { radius, useColors, type Colors, type Tone } from './theme';
 
 export type Glyph = LucideIcon;
 
-export function Icon({
+export const Icon = memo(function Icon({
   glyph: Shape,
   color = 'quiet',
   size = 20,
@@ -18,7 +19,7 @@ export function Icon({
       <Shape size={size} color={useColors()[color]} />
     </View>
   );
-}
+});
 
 /** An icon on a tinted square, to lead a row or an empty state. */
 export function IconTile({ glyph, tone = 'accent', size = 36 }: { glyph: Glyph; tone?: Tone; size?: number }) {

@@ -1,15 +1,14 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge, type Status } from './badge';
 import { Divider } from './group';
-import { Icon, IconTile, type Glyph } from './icon';
+import { IconTile, type Glyph } from './icon';
 import { useT, type Label } from './language';
 import { size, space, themed, type Tone } from './theme';
 import { Touchable, type Press } from './touchable';
 import { Txt } from './txt';
 
-const useStyles = themed(() => ({
+const useStyles = themed((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -22,7 +21,18 @@ const useStyles = themed(() => ({
   end: { alignItems: 'flex-end', gap: space(1), maxWidth: '50%' },
   factLabel: { flexGrow: 1 },
   factValue: { maxWidth: '62%', flexShrink: 0 },
-  chevron: { marginHorizontal: -space(1.5) },
+  // Two borders of one view. An icon is four views, which adds up in a list.
+  chevron: {
+    width: space(2),
+    height: space(2),
+    marginLeft: -space(1),
+    marginRight: space(0.5),
+    borderTopWidth: 1.5,
+    borderRightWidth: 1.5,
+    borderRadius: 1,
+    borderColor: colors.outline,
+    transform: [{ rotate: '45deg' }],
+  },
 }));
 
 function Frame({ children, hasChevron = true, ...press }: Press & { children: ReactNode; hasChevron?: boolean }) {
@@ -32,11 +42,7 @@ function Frame({ children, hasChevron = true, ...press }: Press & { children: Re
     <Box {...press} style={styles.row}>
       <Divider />
       {children}
-      {press.onPress && hasChevron && (
-        <View style={styles.chevron}>
-          <Icon glyph={ChevronRight} color="outline" size={18} />
-        </View>
-      )}
+      {press.onPress && hasChevron && <View style={styles.chevron} />}
     </Box>
   );
 }

@@ -1,5 +1,5 @@
 import { translate } from '@erp/domain/core/text';
-import { Text, type TextStyle } from 'react-native';
+import { Text, type StyleProp, type TextStyle } from 'react-native';
 import { useLanguage, type Label } from './language';
 import { fontFamily, themed, typography, type Colors } from './theme';
 
@@ -10,7 +10,7 @@ export interface TxtProps {
   align?: 'center' | 'right';
   lines?: number;
   isHeading?: boolean;
-  style?: TextStyle;
+  style?: StyleProp<TextStyle>;
 }
 
 const useStyles = themed(() => ({

@@ -13,13 +13,18 @@ export function browserDriver(page: Page, film = ''): Driver {
   const shown = (text) => page.getByText(containing(text)).filter({ visible: true });
   const labelled = (label) => page.getByLabel(label, { exact: true });
   const pressable = page.locator('button, a, [role=button], [role=tab], [role=radio], [role=checkbox]');
-  const tap = (label) =>
-    pressable
+  const painted = () => page.evaluate('new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)))');
+  async function tap(label) {
+    await pressable
       .and(labelled(label))
       .or(pressable.getByText(label, { exact: true }))
       .filter({ visible: true })
       .last()
       .click();
+    // A link acts once its press has been painted, and what it sets off is drawn by the next frame.
+    await painted();
+    await painted();
+  }
   return {
     tap,
     type: (label, text) =>

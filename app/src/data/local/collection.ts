@@ -11,6 +11,8 @@ export const SHARDS = 64;
 /** Ids end in random digits, so shards come out even. */
 const shardOf = (id: string) => parseInt(id.slice(-2), 16) % SHARDS;
 
+const byText = (a: Entry<unknown>, b: Entry<unknown>) => (a.text < b.text ? -1 : 1);
+
 /** Rows in memory, found by id, by code or by words. They are stored in shards, so that one change rewrites little. */
 export class Collection<Row extends { id: string }> {
   readonly unsavedShards = new Set<number>();
@@ -33,8 +35,20 @@ export class Collection<Row extends { id: string }> {
 
   search(search?: string): Row[] {
     const words = searchWords(search);
-    this.sorted ??= this.shards.flatMap((shard) => [...shard.values()]).sort((a, b) => (a.text < b.text ? -1 : 1));
+    this.sorted ??= this.shards.flatMap((shard) => [...shard.values()]).sort(byText);
     return this.sorted.filter(({ text }) => words.every((word) => text.includes(word))).map(({ row }) => row);
+  }
+
+  /** Does the first search's sorting in short steps, by merging sorted runs. Put nothing meanwhile. */
+  async sortAhead(breathe: () => Promise<void>): Promise<void> {
+    if (this.sorted) return;
+    const runs = this.shards.map((shard) => [...shard.values()]);
+    while (runs.length > 1) {
+      const [one = [], other = []] = runs.splice(0, 2);
+      runs.push(one.concat(other).sort(byText));
+      await breathe();
+    }
+    this.sorted = runs[0];
   }
 
   put(row: Row): void {

@@ -89,7 +89,7 @@ export class LocalCopy {
       }
       records[name].unsavedShards.clear();
     }
-    this.adopt(records, position);
+    await this.adopt(records, position);
     if (!this.isClosed) this.onStored(position.syncedAt);
   }
 
@@ -107,9 +107,8 @@ export class LocalCopy {
     }
   }
 
-  private adopt(records: Records, position: Position) {
-    // Sorts them now, so that the first search does not have to.
-    if (records !== this.records) records.items.search();
+  private async adopt(records: Records, position: Position) {
+    await records.items.sortAhead(breather());
     this.records = records;
     this.position = position;
   }

@@ -7,7 +7,10 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Users from 'lucide-react-native/icons/users';
+import { atStart } from '../../kit/code';
 import { inSlot, screen, type Feature } from '../../kit/routes';
+import FirstSteps from './first-steps';
+import FirstStepsOnTop from './first-steps-on-top';
 import { adminWords } from './labels';
 import { adminRoutes as routes } from './routes';
 
@@ -34,10 +37,7 @@ export const adminFeature: Feature = {
     { group: 'admin', label: roleLabels.fieldRules, icon: EyeOff, to: routes.fieldRules() },
     { group: 'admin', label: adminWords.thresholds, icon: Gauge, to: routes.thresholds() },
   ],
-  slots: [
-    inSlot('homeTop', 0, admin, () => import('./first-steps-on-top')),
-    inSlot('homeSections', 0, admin, () => import('./first-steps')),
-  ],
+  slots: [inSlot('homeTop', 0, admin, atStart(FirstStepsOnTop)), inSlot('homeSections', 0, admin, atStart(FirstSteps))],
   records: { user: routes.user },
 };
 

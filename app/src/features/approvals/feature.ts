@@ -1,7 +1,9 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import { atStart } from '../../kit/code';
 import { inSlot, screen, type Feature } from '../../kit/routes';
 import { approvalRoutes as routes, approvalsLabel } from './routes';
 import { useWaiting } from './use-waiting';
+import WaitingTile from './waiting-tile';
 
 const useWaitingCount = () => useWaiting()?.count;
 
@@ -14,6 +16,6 @@ export const approvalsFeature: Feature = {
   menu: [
     { group: 'tabs', label: approvalsLabel, icon: ClipboardCheck, to: routes.pending(), useCount: useWaitingCount },
   ],
-  slots: [inSlot('homeFigures', 30, 'member', () => import('./waiting-tile'))],
+  slots: [inSlot('homeFigures', 30, 'member', atStart(WaitingTile))],
   records: { approval: routes.detail },
 };

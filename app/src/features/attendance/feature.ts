@@ -6,7 +6,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import UserCheck from 'lucide-react-native/icons/user-check';
+import { atStart } from '../../kit/code';
 import { inSlot, screen, type Feature } from '../../kit/routes';
+import ClockAction from './clock-action';
+import HomeTiles from './home-tiles';
 import { attendanceRoutes as routes, attendanceWords as words } from './routes';
 
 const editsSites = contract['sites/save'].access;
@@ -38,8 +41,8 @@ export const attendanceFeature: Feature = {
     { group: 'admin', label: words.sites, icon: MapPin, to: routes.sites() },
   ],
   slots: [
-    inSlot('homeActions', 80, 'member', () => import('./clock-action')),
-    inSlot('homeFigures', 80, 'member', () => import('./home-tiles')),
+    inSlot('homeActions', 80, 'member', atStart(ClockAction)),
+    inSlot('homeFigures', 80, 'member', atStart(HomeTiles)),
     inSlot('user', 10, worksIn('admin'), () => import('./face-section')),
     inSlot('profile', 20, 'member', () => import('./face-section')),
   ],

@@ -6,7 +6,10 @@ import Package from 'lucide-react-native/icons/package';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Sheet from 'lucide-react-native/icons/sheet';
 import Warehouse from 'lucide-react-native/icons/warehouse';
+import { atStart } from '../../kit/code';
 import { inSlot, screen, type Feature } from '../../kit/routes';
+import HomeActions from './home-actions';
+import HomeTiles from './home-tiles';
 import { stockWords } from './labels';
 import { inventoryRoutes as routes } from './routes';
 
@@ -42,8 +45,8 @@ export const inventoryFeature: Feature = {
     { group: 'inventory', label: titleOf('warehouses/list'), icon: Warehouse, to: routes.warehouses() },
   ],
   slots: [
-    inSlot('homeActions', 10, movesStock, () => import('./home-actions')),
-    inSlot('homeFigures', 40, movesStock, () => import('./home-tiles')),
+    inSlot('homeActions', 10, movesStock, atStart(HomeActions)),
+    inSlot('homeFigures', 40, movesStock, atStart(HomeTiles)),
     inSlot('supplier', 50, toCall('vouchers/list'), () => import('./vouchers/supplier-vouchers')),
   ],
   records: { item: routes.item, voucher: routes.voucher, expiringLots: () => routes.expiring() },

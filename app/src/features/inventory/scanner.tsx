@@ -2,9 +2,9 @@ import { msg } from '@erp/domain/core/text';
 import Camera from 'lucide-react-native/icons/camera';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
-import { Suspense, use, useState } from 'react';
+import { Suspense, useState } from 'react';
 import { View } from 'react-native';
-import { InViewContext } from '../../data/use-read';
+import { useIsInView } from '../../data/in-view';
 import { useDevice } from '../../device';
 import { PermissionGate } from '../../kit/permission-gate';
 import { Banner } from '../../ui/banner';
@@ -63,7 +63,7 @@ interface Props {
 export function Scanner({ onScan, isCompact = false, takesKeys = !isCompact }: Props) {
   const styles = useStyles();
   const { camera, ScannerView, signal } = useDevice();
-  const isInView = use(InViewContext);
+  const isInView = useIsInView();
   const isNewScan = useSteadyReader();
   const [torch, setTorch] = useState(false);
   const [hasCamera, setHasCamera] = useState(true);

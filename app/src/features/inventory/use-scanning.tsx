@@ -2,9 +2,9 @@ import { msg } from '@erp/domain/core/text';
 import type { Resolution, ScanMatch } from '@erp/domain/inventory/scan';
 import type { Location } from '@erp/domain/inventory/stock';
 import Plus from 'lucide-react-native/icons/plus';
-import { use, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useClient, useMember } from '../../data/use-client';
-import { InViewContext } from '../../data/use-read';
+import { useIsInView } from '../../data/in-view';
 import { problemOf } from '../../kit/use-command';
 import { useGo } from '../../kit/use-go';
 import { Banner } from '../../ui/banner';
@@ -71,7 +71,7 @@ export function useScanning(handlers: Handlers) {
   const choices = choicesOf(unsettled);
 
   // The unknown code is tried again on coming back from making its item.
-  const isInView = use(InViewContext);
+  const isInView = useIsInView();
   const awaited = useRef<{ code?: string; hasLeft?: boolean }>({});
   useEffect(() => {
     const { code, hasLeft } = awaited.current;

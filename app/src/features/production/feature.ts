@@ -7,7 +7,11 @@ import ListTree from 'lucide-react-native/icons/list-tree';
 import Recycle from 'lucide-react-native/icons/recycle';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import Waypoints from 'lucide-react-native/icons/waypoints';
+import { atStart } from '../../kit/code';
 import { inSlot, screen, type Feature } from '../../kit/routes';
+import HomeActions from './home/home-actions';
+import OrdersInHand from './home/orders-in-hand';
+import StoppedTile from './home/stopped-tile';
 import { productionRoutes as routes } from './routes';
 import { titleOf } from './title-of';
 
@@ -42,9 +46,9 @@ export const productionFeature: Feature = {
     { group: 'inventory', label: titleOf('lots/trace'), icon: Waypoints, to: routes.trace() },
   ],
   slots: [
-    inSlot('homeActions', 30, makesGoods, () => import('./home/home-actions')),
-    inSlot('homeFigures', 45, makesGoods, () => import('./home/stopped-tile')),
-    inSlot('homeSections', 45, makesGoods, () => import('./home/orders-in-hand')),
+    inSlot('homeActions', 30, makesGoods, atStart(HomeActions)),
+    inSlot('homeFigures', 45, makesGoods, atStart(StoppedTile)),
+    inSlot('homeSections', 45, makesGoods, atStart(OrdersInHand)),
   ],
   records: { productionLine: routes.line, productionOrder: routes.order },
 };

@@ -3,7 +3,11 @@ import { worksIn } from '@erp/domain/core/access';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Library from 'lucide-react-native/icons/library';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { atStart } from '../../kit/code';
 import { inSlot, screen, type Feature } from '../../kit/routes';
+import DashboardAction from './dashboard-action';
+import HomeAttention from './home-attention';
+import HomeFigures from './home-figures';
 import { reportRoutes as routes, reportWords } from './routes';
 
 const finance = worksIn('finance');
@@ -28,9 +32,9 @@ export const reportsFeature: Feature = {
     { group: 'accounting', label: reportWords.books, icon: Library, to: routes.books() },
   ],
   slots: [
-    inSlot('homeFigures', 10, finance, () => import('./home-figures')),
-    inSlot('homeActions', 5, finance, () => import('./dashboard-action')),
-    inSlot('homeSections', 5, finance, () => import('./home-attention')),
+    inSlot('homeFigures', 10, finance, atStart(HomeFigures)),
+    inSlot('homeActions', 5, finance, atStart(DashboardAction)),
+    inSlot('homeSections', 5, finance, atStart(HomeAttention)),
     inSlot('customer', 10, readsDebts, () => import('./party-debt')),
     inSlot('supplier', 10, finance, () => import('./party-debt')),
   ],

@@ -2,7 +2,9 @@ import { contract } from '@erp/domain/contract';
 import { calendarLabel } from '@erp/domain/calendar/work-calendar';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Send from 'lucide-react-native/icons/send';
+import { atStart } from '../../kit/code';
 import { inSlot, screen, type Feature } from '../../kit/routes';
+import NewRequestAction from './new-request-action';
 import { myRequests, requestRoutes as routes } from './routes';
 
 export const requestsFeature: Feature = {
@@ -17,6 +19,6 @@ export const requestsFeature: Feature = {
     { group: 'mine', label: myRequests, icon: Send, to: routes.list() },
     { group: 'admin', label: calendarLabel, icon: CalendarDays, to: routes.calendar() },
   ],
-  slots: [inSlot('homeActions', 90, 'member', () => import('./new-request-action'))],
+  slots: [inSlot('homeActions', 90, 'member', atStart(NewRequestAction))],
   records: { request: routes.detail },
 };

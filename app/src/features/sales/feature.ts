@@ -6,7 +6,11 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
 import Kanban from 'lucide-react-native/icons/kanban';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import { atStart } from '../../kit/code';
 import { inSlot, screen, type Feature } from '../../kit/routes';
+import TodaysAppointments from './appointments/todays-appointments';
+import HomeActions from './home-actions';
+import WaitingTiles from './orders/waiting-tiles';
 import { salesRoutes as routes, salesWords } from './routes';
 
 const sells = worksIn('sales');
@@ -45,9 +49,9 @@ export const salesFeature: Feature = {
     { group: 'sales', label: contract['discountPolicies/list'].title, icon: BadgePercent, to: routes.policies() },
   ],
   slots: [
-    inSlot('homeActions', 20, sells, () => import('./home-actions')),
-    inSlot('homeFigures', 35, delivers, () => import('./orders/waiting-tiles')),
-    inSlot('homeSections', 10, sells, () => import('./appointments/todays-appointments')),
+    inSlot('homeActions', 20, sells, atStart(HomeActions)),
+    inSlot('homeFigures', 35, delivers, atStart(WaitingTiles)),
+    inSlot('homeSections', 10, sells, atStart(TodaysAppointments)),
     inSlot('customer', 5, sells, () => import('./customer-actions')),
     inSlot('customer', 20, sells, () => import('./customer-plans')),
     inSlot('customer', 30, contract['customers/history'].access, () => import('./customer-history')),

@@ -117,6 +117,7 @@ export function Opener({
   return (
     <Field {...field}>
       <Touchable
+        leads
         aria-label={chosen ? `${t(field.label)}: ${t(chosen)}` : t(field.label)}
         disabled={field.isDisabled}
         onPress={onPress}

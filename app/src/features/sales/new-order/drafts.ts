@@ -1,8 +1,8 @@
 import type { OrderInput } from '@erp/domain/sales/orders';
-import { use, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { readJson } from '../../../data/client-device';
 import { useMember } from '../../../data/use-client';
-import { InViewContext } from '../../../data/use-read';
+import { useIsInView } from '../../../data/in-view';
 import { useDevice } from '../../../device';
 import type { Form } from '../../../kit/use-command-form';
 import { useGo } from '../../../kit/use-go';
@@ -37,7 +37,7 @@ function useDraftStore() {
 /** The person's drafts, newest first, as they were when the screen last came into view. */
 export function useDrafts(): OrderDraft[] | undefined {
   const store = useDraftStore();
-  const isInView = use(InViewContext);
+  const isInView = useIsInView();
   const [drafts, setDrafts] = useState<OrderDraft[]>();
   useEffect(() => {
     if (isInView) store.list().then(setDrafts, () => setDrafts([]));
