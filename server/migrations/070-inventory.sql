@@ -18,6 +18,7 @@ create table locations (
   constraint locations_code unique (company_id, warehouse_id, code),
   foreign key (company_id, warehouse_id) references warehouses
 );
+create index locations_in_order on locations (company_id, seq) include (id);
 create trigger mark_changed before update on locations for each row execute function mark_changed();
 
 create table items (

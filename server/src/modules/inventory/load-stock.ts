@@ -19,7 +19,9 @@ const lockedItems = prebuilt((ctx, { itemIds }: Blanks<{ itemIds: readonly strin
 export const lockItems = async (ctx: Ctx, itemIds: readonly string[]) =>
   itemIds.length ? lockedItems(ctx, { itemIds }) : [];
 
-export type NamedStock = LotChoice & { itemId: string };
+export type NamedStock = LotChoice & { itemId: string; toLocationId?: string };
+
+const named = (lines: readonly NamedStock[], key: keyof NamedStock) => unique(lines.flatMap((line) => line[key] ?? []));
 
 type Wanted = Record<'itemIds' | 'wholeItemIds' | 'lotIds' | 'lotNos' | 'serialNos', string[]> &
   Record<'today' | 'at', string>;
@@ -46,15 +48,30 @@ const wantedLots = prebuilt(({ db }, wanted: Blanks<Wanted>) =>
  * An item may have thousands of serials, so lines that name theirs load only the expired ones besides.
  */
 export async function loadLots(ctx: Ctx, lines: readonly NamedStock[], at: string): Promise<Lot[]> {
-  const named = (key: keyof NamedStock) => unique(lines.flatMap((line) => line[key] ?? []));
   const lots = await wantedLots(ctx, {
-    itemIds: named('itemId'),
+    itemIds: named(lines, 'itemId'),
     wholeItemIds: unique(lines.flatMap((line) => (line.serialNo ? [] : line.itemId))),
-    lotIds: named('lotId'),
-    lotNos: named('lotNo'),
-    serialNos: named('serialNo'),
+    lotIds: named(lines, 'lotId'),
+    lotNos: named(lines, 'lotNo'),
+    serialNos: named(lines, 'serialNo'),
     today: ctx.today,
     at,
   });
   return lots.sort((a, b) => (a.id < b.id ? -1 : 1));
+}
+
+const wantedLocations = prebuilt(({ db }, { ids, itemIds }: Blanks<Record<'ids' | 'itemIds', string[]>>) => {
+  const ofLots = db.selectFrom('stockLots').select('locationId').where('itemId', '=', anyOf(itemIds));
+  const first = db.selectFrom('locations').select('id').orderBy('seq').limit(sql.lit(1));
+  return db
+    .selectFrom('locations')
+    .select(['id', 'warehouseId', 'seq'])
+    .where('id', '=', anyOf(sql<string[]>`${ids}::uuid[] || array${ofLots} || ${first}`));
+});
+
+/** The company's first location, then those of the lines and of their items' lots. A warehouse may have thousands. */
+export async function loadLocations(ctx: Ctx, lines: readonly NamedStock[]) {
+  const ids = [...named(lines, 'locationId'), ...named(lines, 'toLocationId')];
+  const locations = await wantedLocations(ctx, { ids, itemIds: named(lines, 'itemId') });
+  return locations.sort((a, b) => a.seq - b.seq);
 }

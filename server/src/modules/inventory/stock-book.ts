@@ -12,7 +12,7 @@ import { newId, upsertRows } from '../../kernel/db/rows';
 import type { Tables } from '../../kernel/db/tables';
 import { postingDate } from '../ledger/post-entries';
 import { ItemLots, type Lot } from './item-lots';
-import { loadLots, lockItems, type NamedStock } from './load-stock';
+import { loadLocations, loadLots, lockItems, type NamedStock } from './load-stock';
 import { LotHistory } from './lot-history';
 import type { ItemRecord } from './tables';
 
@@ -54,7 +54,7 @@ export class StockBook {
       lockItems(ctx, unique(lines.map((line) => line.itemId))),
       // After the locks, or the balances could be those from before a rival's commit.
       loadLots(ctx, lines, at),
-      ctx.db.selectFrom('locations').select(['id', 'warehouseId']).orderBy('seq').execute(),
+      loadLocations(ctx, lines),
     ]);
     const history = new LotHistory(ctx, at);
     await history.load(lots.filter((lot) => lot.countedAt && lot.countedAt > at));
