@@ -30,7 +30,7 @@ import {
   warehouseDraft,
   warehouseLabel,
 } from './stock';
-import { stockReportLabel, stockReportRow, stockTotals } from './stock-report';
+import { stockReportLabel, stockReportRow, stockReportScope, stockTotals } from './stock-report';
 import {
   cardLine,
   moveInput,
@@ -48,7 +48,7 @@ export const movesStock = worksIn('inventory');
 const auditsStock = worksIn('inventory', 'finance');
 const readsVouchers = either(readsStock, auditsStock);
 const arrangesWarehouses = either(manages('inventory'), worksIn('admin'));
-const readsWarehouses = either(readsStock, worksIn('admin'));
+const readsWarehouses = either(readsVouchers, worksIn('admin'));
 
 const anyPeriod = { from: date.optional(), to: date.optional() };
 
@@ -187,7 +187,7 @@ const stockOperations = {
   'stock/report': query({
     title: stockReportLabel,
     access: auditsStock,
-    input: listInput.extend(period.shape).check(runsForward),
+    input: listInput.extend(stockReportScope).check(runsForward),
     output: pageOf(stockReportRow),
     sameForEveryone: true,
   }),
@@ -201,7 +201,7 @@ const stockOperations = {
   'stock/reportPdf': download({
     title: msg('In báo cáo nhập – xuất – tồn', 'Print the stock report'),
     access: auditsStock,
-    input: listInput.pick({ search: true }).extend(period.shape).check(runsForward),
+    input: listInput.pick({ search: true }).extend(stockReportScope).check(runsForward),
   }),
   'stock/move': command({
     title: msg('Nhập, xuất kho', 'Move stock'),

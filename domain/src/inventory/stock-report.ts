@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { reveals } from '../core/fields';
-import { balance, figure } from '../core/schemas';
+import { balance, figure, id, period } from '../core/schemas';
 import { msg } from '../core/text';
 import { itemFields, itemNames } from './items';
 
@@ -20,6 +20,9 @@ export const stageValueLabels = {
   out: msg('Giá trị xuất', 'Value out'),
   closing: msg('Giá trị cuối kỳ', 'Closing value'),
 };
+
+/** One warehouse's report has no values, since an item has one value for the whole company. */
+export const stockReportScope = { ...period.shape, warehouseId: id.optional() };
 
 const value = reveals(balance, itemFields.cost);
 

@@ -36,6 +36,7 @@ export async function tourInventory(tour) {
   Object.assign(tour, { item, receipt });
 
   await tour.read({ 'items/list': { search: '8931234500016' }, 'scan/resolve': { code: '8931234500016' } });
+  await tour.read({ 'stock/report': { ...month, warehouseId: warehouse.id } });
   await tour.read({
     'items/list': {},
     'items/get': { id: itemId },

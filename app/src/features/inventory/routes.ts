@@ -17,7 +17,7 @@ export const inventoryRoutes = {
   voucher: route<{ id: string }>('Voucher', 'vouchers/:id'),
   returnToSupplier: route<{ id: string }>('ReturnToSupplier', 'vouchers/:id/return'),
   expiring: route('ExpiringLots', 'expiring'),
-  report: route<AnyPeriod>('StockReport', 'stock-report'),
+  report: route<AnyPeriod & { warehouseId?: string }>('StockReport', 'stock-report'),
   warehouses: route('Warehouses', 'warehouses'),
   warehouse: route<{ id: string }>('Warehouse', 'warehouses/:id'),
   location: route<{ id: string }>('Location', 'locations/:id'),

@@ -6,6 +6,8 @@ import { indexedSearch } from '../../kernel/db/search';
 import type { UseCase } from '../../kernel/handlers';
 import { totalsOf } from '../ledger/totals';
 import { itemNameColumns } from './read-items';
+import { warehouseFlows } from './warehouse-flows';
+import { getWarehouse } from './warehouses';
 
 const FIRST_DAY = '1899-12-01';
 
@@ -21,8 +23,12 @@ function stages(balance: string, intake: string) {
 }
 
 /** Reads two moves for each item on the page, however many lie between them. */
-export const stockReport: UseCase<'stock/report'> = async (ctx, { from, to, search, ...page }) => {
+export const stockReport: UseCase<'stock/report'> = async (ctx, { from, to, warehouseId, search, ...page }) => {
   const { matches } = await indexedSearch(ctx.db, 'items', search);
+  if (warehouseId) {
+    await getWarehouse(ctx, { id: warehouseId });
+    return pageOfRows(warehouseFlows(ctx, warehouseId, { from, to }).where(matches), page, { by: ['items.sku'] });
+  }
   const qty = stages('onHandAfter', 'totalIn');
   const value = stages('valueAfter', 'totalInValue');
   const rows = ctx.db

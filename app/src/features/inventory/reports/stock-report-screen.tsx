@@ -2,6 +2,7 @@ import { keysOf } from '@erp/domain/core/collections';
 import { numberText } from '@erp/domain/core/format';
 import { msg } from '@erp/domain/core/text';
 import { itemFields } from '@erp/domain/inventory/items';
+import { warehouseLabel } from '@erp/domain/inventory/stock';
 import {
   stageLabels,
   stageValueLabels,
@@ -17,22 +18,25 @@ import { PeriodPicker, periodText, usePeriod } from '../../../kit/period-picker'
 import type { PropsOf } from '../../../kit/routes';
 import { useDownload } from '../../../kit/use-command';
 import { useFormat } from '../../../kit/use-format';
+import { useGo } from '../../../kit/use-go';
 import type { Column, ColumnList } from '../../../ui/columns';
-import { useLayout } from '../../../ui/theme';
+import { Chips } from '../../../ui/inputs/choices';
+import { Inline } from '../../../ui/layout';
+import { space, useLayout } from '../../../ui/theme';
 import { Tile, Tiles } from '../../../ui/tile';
 import { inventoryRoutes as routes } from '../routes';
 
 const m = {
   print: msg('In báo cáo', 'Print'),
+  everywhere: msg('Tất cả các kho', 'All warehouses'),
   empty: msg('Kỳ này không có hàng tồn hay nhập xuất', 'No stock and no moves in this period'),
   flow: msg('Đầu {opening} + nhập {in} − xuất {out}', 'Opening {opening} + in {in} − out {out}'),
 };
 
 const stages = keysOf(stageLabels);
 
-function useReportColumns(): ColumnList<StockReportRow> {
+function useReportColumns(hasValues: boolean): ColumnList<StockReportRow> {
   const format = useFormat();
-  const seesCost = useMember().sees(itemFields.cost);
   const name: Column<StockReportRow> = { as: 'title', label: itemFields.name.label, value: (row) => row.itemName };
   if (!useLayout().hasTables) {
     const flow = (row: StockReportRow) =>
@@ -45,7 +49,7 @@ function useReportColumns(): ColumnList<StockReportRow> {
   }
   const figures = stages.flatMap((stage): ColumnList<StockReportRow> => [
     { as: 'figure', label: stageLabels[stage], value: (row) => format.quantity(row[`${stage}Qty`], row.unit) },
-    seesCost && {
+    hasValues && {
       as: 'number',
       label: stageValueLabels[stage],
       width: 1.45,
@@ -55,22 +59,43 @@ function useReportColumns(): ColumnList<StockReportRow> {
   return [name, ...figures];
 }
 
+function WarehouseChoice({ chosen = 'all' }: { chosen?: string }) {
+  const go = useGo();
+  const warehouses = useRead('warehouses/list', { limit: 200 }).data?.rows ?? [];
+  if (warehouses.length < 2) return null;
+  return (
+    <Chips<string>
+      label={warehouseLabel}
+      options={{ all: m.everywhere, ...Object.fromEntries(warehouses.map(({ id, name }) => [id, name])) }}
+      value={chosen}
+      onChange={(id) => go.setParams({ warehouseId: id === 'all' ? undefined : id })}
+    />
+  );
+}
+
 export default function StockReportScreen(params: PropsOf<typeof routes.report>) {
   const format = useFormat();
   const period = usePeriod(params);
   const pdf = useDownload('stock/reportPdf');
-  const seesCost = useMember().sees(itemFields.cost);
-  const totals = useRead('stock/reportTotals', seesCost ? period : undefined).data;
+  const { warehouseId } = params;
+  const scope = { ...period, warehouseId };
+  const hasValues = useMember().sees(itemFields.cost) && !warehouseId;
+  const totals = useRead('stock/reportTotals', hasValues ? period : undefined).data;
   return (
     <ListScreen
       name="stock/report"
-      input={period}
+      input={scope}
       title={stockReportLabel}
       subtitle={periodText(period)}
-      tools={[{ label: m.print, icon: Printer, isBusy: pdf.isBusy, onPress: () => pdf.run(period) }]}
-      filters={<PeriodPicker period={period} />}
+      tools={[{ label: m.print, icon: Printer, isBusy: pdf.isBusy, onPress: () => pdf.run(scope) }]}
+      filters={
+        <Inline wrap style={{ columnGap: space(6) }}>
+          <PeriodPicker period={period} />
+          <WarehouseChoice chosen={warehouseId} />
+        </Inline>
+      }
       header={
-        seesCost && (
+        hasValues && (
           <Tiles>
             {stages.map((stage) => (
               <Tile key={stage} label={stageValueLabels[stage]} figure={format.money(totals?.[`${stage}Value`])} />
@@ -81,7 +106,7 @@ export default function StockReportScreen(params: PropsOf<typeof routes.report>)
       empty={{ icon: Sheet, title: m.empty }}
       keyOf={(row) => row.itemId}
       open={(row) => routes.stockCard({ id: row.itemId, ...period })}
-      columns={useReportColumns()}
+      columns={useReportColumns(hasValues)}
     />
   );
 }

@@ -12,16 +12,20 @@ const m = {
   title: msg('BÁO CÁO NHẬP – XUẤT – TỒN', 'STOCK REPORT'),
   file: msg('nhap-xuat-ton', 'stock-report'),
   period: msg('Từ {from} đến {to}', 'From {from} to {to}'),
+  ofWarehouse: msg('{name} · {period}', '{name} · {period}'),
   total: msg('Cộng', 'Total'),
   unit: msg('ĐVT', 'Unit'),
 };
 
 export const stockReportPdf: Handler<'stock/reportPdf'> = async (reader, input) => {
   const rows = await allRows((page) => reader.read('stock/report', { ...input, ...page }));
+  const warehouse = input.warehouseId ? await reader.read('warehouses/get', { id: input.warehouseId }) : undefined;
+  const hasValues = reader.sees(itemFields.cost) && !warehouse;
+  const period = m.period({ from: dateText(input.from), to: dateText(input.to) });
   const money = (amount = 0) => moneyText(amount, reader.company.currency);
   const figures = keysOf(stageLabels).flatMap((stage): (PdfColumn<StockReportRow> | false)[] => [
     { label: stageLabels[stage], isFigure: true, value: (row) => numberText(row[`${stage}Qty`]) },
-    reader.sees(itemFields.cost) && {
+    hasValues && {
       label: stageValueLabels[stage],
       isFigure: true,
       value: (row) => money(row[`${stage}Value`]),
@@ -34,7 +38,7 @@ export const stockReportPdf: Handler<'stock/reportPdf'> = async (reader, input) 
       label: itemFields.name.label,
       value: (row) => row.itemName,
       grows: true,
-      total: reader.sees(itemFields.cost) ? m.total : undefined,
+      total: hasValues ? m.total : undefined,
     },
     { label: m.unit, value: (row) => row.unit },
   ];
@@ -42,7 +46,7 @@ export const stockReportPdf: Handler<'stock/reportPdf'> = async (reader, input) 
     pageOrientation: 'landscape',
     pageMargins: [24, 32, 24, 48],
     content: [
-      letterhead(reader, m.title, m.period({ from: dateText(input.from), to: dateText(input.to) })),
+      letterhead(reader, m.title, warehouse ? m.ofWarehouse({ name: warehouse.name, period }) : period),
       { stack: [pdfTable(reader, [...names, ...figures], rows)], fontSize: 7.5 },
     ],
   });
