@@ -21,12 +21,15 @@ export interface Transaction {
   footprint: Footprint;
 }
 
-/** Holds back what is written until the running promises have settled, so that it leaves in one system call. */
-function gather(client: pg.PoolClient) {
+/** Nobody waits for a read's commit, so it waits this long to travel with the connection's next request. */
+const READ_COMMIT_MS = 5;
+
+/** Holds back what is written until the running promises have settled, or for longer, so that it leaves in one system call. */
+function gather(client: pg.PoolClient, milliseconds = 0) {
   const { stream } = (client as unknown as pg.Client).connection;
-  if (stream.writableCorked) return;
-  stream.cork();
-  process.nextTick(() => stream.uncork());
+  if (!stream.writableCorked) stream.cork();
+  if (milliseconds) setTimeout(() => stream.uncork(), milliseconds);
+  else process.nextTick(() => stream.uncork());
 }
 
 /** Statements run in the order in which they were started. Those started together, as under `Promise.all`, travel together. */
@@ -103,8 +106,9 @@ export async function inTransaction<Result>(
   }
 
   writes.flush();
-  const ending = end('commit');
-  if (mode === 'read') ending.catch(() => {});
-  else if ((await ending) !== 'COMMIT') await fail(new Error('The transaction was rolled back'));
+  if (mode === 'read') {
+    gather(client, READ_COMMIT_MS);
+    end('commit').catch(() => {});
+  } else if ((await end('commit')) !== 'COMMIT') await fail(new Error('The transaction was rolled back'));
   return result;
 }
