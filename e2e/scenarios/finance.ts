@@ -32,6 +32,20 @@ export default [
     },
   },
   {
+    name: 'paying more than an account holds warns first',
+    async run(app, world) {
+      const { admin } = await world.company();
+      await admin.call('journal/postOpening', { account: 'bank', amount: 300_000 });
+      await world.signIn(app, admin);
+      for (const label of ['More', 'Payments', 'Record a payment', 'Transfer between accounts']) await app.tap(label);
+      await app.see('Balance: 300,000');
+      await app.type('Amount', '500000');
+      await app.see('This account would be 200,000');
+      await app.type('Amount', '300000');
+      await app.notSee('below zero');
+    },
+  },
+  {
     name: 'an accountant bills a receipt at another price, and the books agree',
     async run(app, world) {
       const { admin, hire, stock } = await world.company();

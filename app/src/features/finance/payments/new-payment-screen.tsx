@@ -22,7 +22,7 @@ import { TickBox } from '../../../ui/inputs/choices';
 import { joined } from '../../../ui/language';
 import { PartyField } from '../../parties/party-field';
 import { financeRoutes as routes, kindIn, payLabels } from '../routes';
-import { paymentWords, TermsFields, useLabelWithAmount, useUsualTerms } from './payment-fields';
+import { TermsFields, useLabelWithAmount, useUsualTerms } from './payment-fields';
 
 const m = {
   invoices: msg('Thanh toán cho hóa đơn', 'Invoices to settle'),
@@ -99,7 +99,7 @@ function PaymentForm({ kind, invoice, ...given }: { kind: DebtKind; partyId?: st
       <Group padded>
         <PartyField form={form} name="partyId" kind={partyKindOf[kind]} onPick={() => choose([])} />
         <MoneyField form={form} name="amount" />
-        <TermsFields form={form} accountLabel={paymentWords[kind === 'receivable' ? 'in' : 'out']} />
+        <TermsFields form={form} direction={kind === 'receivable' ? 'in' : 'out'} />
       </Group>
       {unpaid.length > 0 && (
         <Group padded title={m.invoices} action={unpaid.length > 1 && { label: m.all, onPress: () => choose(unpaid) }}>

@@ -2,18 +2,16 @@ import { positiveMoney } from '@erp/domain/core/schemas';
 import { msg, type Text } from '@erp/domain/core/text';
 import type { PaymentRow, PaymentTerms } from '@erp/domain/finance/payments';
 import { DateField, TextField } from '../../../kit/fields';
-import { PickField } from '../../../kit/pick-field';
 import type { Form } from '../../../kit/use-command-form';
 import { useFormat } from '../../../kit/use-format';
 import type { Status } from '../../../ui/badge';
 import { joined, words, type Label } from '../../../ui/language';
 import { ledgerWords } from '../../ledger/routes';
-import { moneyAccountSource } from '../../ledger/sources';
 import { useLockHint } from '../../ledger/use-lock-hint';
+import { AccountField, accountLabels, type Direction } from './account-field';
 
 export const paymentWords = {
-  in: msg('Vào tài khoản', 'Into account'),
-  out: msg('Từ tài khoản', 'From account'),
+  ...accountLabels,
   unused: msg('Chưa dùng', 'Unused'),
 };
 
@@ -24,24 +22,26 @@ export const paymentStatusOf = ({ reversedOn, unused }: PaymentRow): Status | fa
 
 export const useUsualTerms = () => ({ account: 'bank', date: useFormat().today });
 
+export const amountIn = (typed: number | undefined) => positiveMoney.safeParse(typed).data;
+
 /** A button that moves money says how much. */
 export function useLabelWithAmount(label: Text, typed: number | undefined): Label {
-  return joined(label, useFormat().money(positiveMoney.safeParse(typed).data));
+  return joined(label, useFormat().money(amountIn(typed)));
 }
 
-/** The account, date and note that every payment has. Without an `accountLabel` no money moves. */
+/** The account, date and note that every payment has. Without a `direction` no money moves. */
 export function TermsFields<Values extends Omit<PaymentTerms, 'account'>>({
-  accountLabel,
+  direction,
   ...props
 }: {
   form: Form<Values>;
-  accountLabel?: Label;
+  direction?: Direction;
 }) {
-  const form = props.form as unknown as Form<PaymentTerms>;
+  const form = props.form as unknown as Form<PaymentTerms & { amount?: number }>;
   return (
     <>
-      {accountLabel !== undefined && (
-        <PickField form={form} name="account" label={accountLabel} source={moneyAccountSource} />
+      {direction && (
+        <AccountField form={form} name="account" direction={direction} amount={amountIn(form.watch('amount'))} />
       )}
       <DateField form={form} name="date" label={words.date} hint={useLockHint(form.watch('date'))} />
       <TextField form={form} name="note" />

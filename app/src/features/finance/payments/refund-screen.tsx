@@ -9,7 +9,7 @@ import { useGo } from '../../../kit/use-go';
 import { Group } from '../../../ui/group';
 import { joined } from '../../../ui/language';
 import { financeWords } from '../routes';
-import { paymentWords, TermsFields, useLabelWithAmount, useUsualTerms } from './payment-fields';
+import { TermsFields, useLabelWithAmount, useUsualTerms } from './payment-fields';
 
 function RefundForm({ partyId, debt }: { partyId: string; debt: Output<'finance/debt'> }) {
   const { money } = useFormat();
@@ -25,7 +25,7 @@ function RefundForm({ partyId, debt }: { partyId: string; debt: Output<'finance/
     >
       <Group padded>
         <MoneyField form={form} name="amount" hint={joined(financeWords.credits, money(debt.credits))} />
-        <TermsFields form={form} accountLabel={paymentWords[debt.kind === 'receivable' ? 'out' : 'in']} />
+        <TermsFields form={form} direction={debt.kind === 'receivable' ? 'out' : 'in'} />
       </Group>
     </FormScreen>
   );

@@ -7,7 +7,7 @@ import { useCommandForm } from '../../../kit/use-command-form';
 import { useGo } from '../../../kit/use-go';
 import { Group } from '../../../ui/group';
 import { joined } from '../../../ui/language';
-import { paymentWords, TermsFields, useLabelWithAmount, useUsualTerms } from '../payments/payment-fields';
+import { TermsFields, useLabelWithAmount, useUsualTerms } from '../payments/payment-fields';
 import { payOut } from './request-payment';
 
 function PayForm({ debt }: { debt: StaffDebt }) {
@@ -24,7 +24,7 @@ function PayForm({ debt }: { debt: StaffDebt }) {
     >
       <Group padded>
         <MoneyField form={form} name="amount" />
-        <TermsFields form={form} accountLabel={paymentWords.out} />
+        <TermsFields form={form} direction="out" />
       </Group>
     </FormScreen>
   );
