@@ -1,10 +1,14 @@
 import { DAY } from '@erp/domain/core/dates';
-import { dehydrate, hydrate, QueryClient, type DehydratedState, type QueryKey } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 import { readJson, type Store } from './client-device';
 
 const KEPT_FOR = 14 * DAY;
 const MOST_KEPT = 200;
+/** All of it is read at every start. */
+const MOST_CHARACTERS = 2_000_000;
 const SAVE_DELAY_MS = 400;
+
+type SavedAnswer = [queryKey: QueryKey, updatedAt: number, data: unknown];
 
 /** The answers that screens have shown, kept on the device so that they show again without a network. */
 export class ReadCache {
@@ -12,6 +16,7 @@ export class ReadCache {
   readonly queries = new QueryClient({
     defaultOptions: { queries: { networkMode: 'always', retry: false, gcTime: KEPT_FOR, refetchOnWindowFocus: false } },
   });
+  private readonly texts = new WeakMap<object, string>();
   private key?: string;
   private timer?: ReturnType<typeof setTimeout>;
 
@@ -37,9 +42,9 @@ export class ReadCache {
   }
 
   async open(prefix: string): Promise<void> {
-    this.key = `${prefix}/reads`;
-    const saved = await readJson<DehydratedState>(this.store, this.key);
-    if (saved) hydrate(this.queries, saved);
+    this.key = `${prefix}/answers`;
+    for (const [queryKey, updatedAt, data] of (await readJson<SavedAnswer[]>(this.store, this.key)) ?? [])
+      this.queries.setQueryData(queryKey, (newer) => (newer === undefined ? data : undefined), { updatedAt });
   }
 
   /** Forgets what is in memory, also on screens that are open. */
@@ -53,16 +58,28 @@ export class ReadCache {
   private save() {
     this.timer = undefined;
     // A read that has just failed offline still holds its last answer, which is the one worth keeping.
-    const { queries } = dehydrate(this.queries, { shouldDehydrateQuery: ({ state }) => state.data !== undefined });
-    const newest = queries
+    const newest = this.queries
+      .getQueryCache()
+      .findAll({ predicate: ({ state }) => Boolean(state.data) })
       .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-      .slice(0, MOST_KEPT)
-      .map(({ state, ...query }) => ({
-        ...query,
-        state: { ...state, data: firstPages(state.data), status: 'success', error: null, fetchFailureReason: null },
-      }));
+      .slice(0, MOST_KEPT);
+    const answers = [];
+    let room = MOST_CHARACTERS;
+    for (const { queryKey, state } of newest) {
+      const data = this.textOf(state.data as object);
+      if (data.length > room) continue;
+      room -= data.length;
+      answers.push(`[${JSON.stringify(queryKey)},${state.dataUpdatedAt},${data}]`);
+    }
     // A full disk must not break reading.
-    if (this.key) this.store.set(this.key, JSON.stringify({ queries: newest })).catch(() => {});
+    if (this.key) this.store.set(this.key, `[${answers.join()}]`).catch(() => {});
+  }
+
+  /** Most answers are the same objects as at the last save, and need not be written out again. */
+  private textOf(data: object) {
+    const text = this.texts.get(data) ?? JSON.stringify(firstPages(data));
+    this.texts.set(data, text);
+    return text;
   }
 }
 

@@ -121,7 +121,7 @@ export function Screen({
                 )),
             )}
             {isPane && <IconButton label={openFull} icon={Maximize2} {...go.to(here.link)} />}
-            {isPane && <IconButton label={words.close} icon={X} onPress={here.closePane} />}
+            {isPane && <IconButton label={words.close} icon={X} leads onPress={here.closePane} />}
             {isActionOnTop && action && <Button kind="main" isTall={false} {...action} />}
           </View>
         </View>

@@ -6,18 +6,19 @@ import type { Label } from './language';
 
 const more = msg('Xem thêm ({count})', 'Show more ({count})');
 
-const AT_FIRST = 8;
 const STEP = 50;
 
 interface Props<Item> {
   title?: Label;
   items: readonly Item[];
   rowOf: (item: Item) => ReactNode;
+  atFirst?: number;
+  footer?: ReactNode;
 }
 
 /** A group that shows its first few rows until asked for more, and nothing when it has none. */
-export function LongGroup<Item>({ title, items, rowOf }: Props<Item>) {
-  const [shown, setShown] = useState(AT_FIRST);
+export function LongGroup<Item>({ title, items, rowOf, atFirst = 8, footer }: Props<Item>) {
+  const [shown, setShown] = useState(atFirst);
   if (!items.length) return null;
   return (
     <Group title={title}>
@@ -27,6 +28,7 @@ export function LongGroup<Item>({ title, items, rowOf }: Props<Item>) {
       {items.length > shown && (
         <Button kind="plain" label={more({ count: items.length - shown })} onPress={() => setShown(shown + STEP)} />
       )}
+      {footer}
     </Group>
   );
 }

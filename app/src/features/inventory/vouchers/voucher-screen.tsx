@@ -13,6 +13,7 @@ import { useGo } from '../../../kit/use-go';
 import { Badge } from '../../../ui/badge';
 import { Group } from '../../../ui/group';
 import { joined, words } from '../../../ui/language';
+import { LongGroup } from '../../../ui/long-group';
 import { Fact, Row } from '../../../ui/row';
 import { stockWords } from '../labels';
 import { lotText, placeText, signedQuantity } from '../lot-texts';
@@ -92,12 +93,13 @@ export default function VoucherScreen({ id }: { id: string }) {
               <Fact label={voucherFields.person.label} value={voucher.person} />
               <Fact label={voucherFields.note.label} value={voucher.note} />
             </Group>
-            <Group title={stockWords.items}>
-              {voucher.lines.map((line) => (
-                <LineRow key={line.id} line={line} />
-              ))}
-              <Fact isStrong label={words.total} value={format.money(shownValue(voucher))} />
-            </Group>
+            <LongGroup
+              title={stockWords.items}
+              items={voucher.lines}
+              atFirst={20}
+              rowOf={(line) => <LineRow line={line} />}
+              footer={<Fact isStrong label={words.total} value={format.money(shownValue(voucher))} />}
+            />
             {voucher.related.length > 0 && (
               <Group title={m.related}>
                 {voucher.related.map((other) => (
