@@ -59,6 +59,25 @@ export default [
     },
   },
   {
+    name: 'the orders to deliver and the leave balance show offline, though they were never opened',
+    async run(app, world) {
+      const { admin, hire, stock } = await world.company();
+      const { id: itemId } = await stock({ price: 35_000 }, 12);
+      const { id: customerId } = await admin.call('customers/save', { name: 'Quán Mộc' });
+      const { id } = await admin.call('orders/submit', { customerId, lines: [{ itemId, qty: '3' }] });
+      await admin.call('orders/confirm', { id });
+      await world.signIn(app, await hire('Storekeeper'));
+      for (const label of ['More', 'Profile']) await app.tap(label);
+      await app.see('Ready to work offline');
+      await app.setOffline(true);
+
+      for (const label of ['Back', 'My requests']) await app.tap(label);
+      await app.see('12 days');
+      for (const label of ['Back', 'Home', 'To deliver', 'Quán Mộc', 'Deliver']) await app.tap(label);
+      await app.see('3 kg to deliver');
+    },
+  },
+  {
     name: 'sign-in says when it cannot be reached, and a person without a company is told whom to ask',
     async run(app, world) {
       const email = newEmail().replace('@', '@outside.');

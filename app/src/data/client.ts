@@ -36,6 +36,8 @@ export class Client {
   readonly cache: ReadCache;
   /** When the local copy was last whole and stored. */
   readonly copyState = createStore<{ syncedAt?: number }>(() => ({}));
+  /** How many features have yet to read what they keep for working offline. */
+  readonly readingAhead = createStore(() => 0);
   copy?: LocalCopy;
   private cleanups: ((() => void) | undefined)[] = [];
   private following: Promise<void> = Promise.resolve();

@@ -34,7 +34,7 @@ interface Query {
 }
 
 /** The same object for as long as its content is the same. */
-function useSteady<Value extends object>(value: Value | undefined) {
+export function useSteady<Value extends object>(value: Value | undefined) {
   const hash = hashKey([value]);
   return useMemo(() => (JSON.parse(hash) as [Value | null])[0] ?? undefined, [hash]);
 }

@@ -18,7 +18,9 @@ const m = {
 export default function OfflineReadiness() {
   const format = useFormat();
   const syncedAt = useStore(useClient().copyState, (state) => state.syncedAt);
+  const isReadingAhead = useStore(useClient().readingAhead) > 0;
   const ready =
+    !isReadingAhead &&
     syncedAt &&
     ({
       title: m.ready,

@@ -4,6 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Send from 'lucide-react-native/icons/send';
 import { atStart } from '../../kit/code';
 import { inSlot, screen, type Feature } from '../../kit/routes';
+import KeptBalance from './kept-balance';
 import NewRequestAction from './new-request-action';
 import { myRequests, requestRoutes as routes } from './routes';
 
@@ -19,6 +20,9 @@ export const requestsFeature: Feature = {
     { group: 'mine', label: myRequests, icon: Send, to: routes.list() },
     { group: 'admin', label: calendarLabel, icon: CalendarDays, to: routes.calendar() },
   ],
-  slots: [inSlot('homeActions', 90, 'member', atStart(NewRequestAction))],
+  slots: [
+    inSlot('background', 20, 'member', atStart(KeptBalance)),
+    inSlot('homeActions', 90, 'member', atStart(NewRequestAction)),
+  ],
   records: { request: routes.detail },
 };

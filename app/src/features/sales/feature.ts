@@ -10,6 +10,7 @@ import { atStart } from '../../kit/code';
 import { inSlot, screen, type Feature } from '../../kit/routes';
 import TodaysAppointments from './appointments/todays-appointments';
 import HomeActions from './home-actions';
+import KeptDeliveries from './orders/kept-deliveries';
 import WaitingTiles from './orders/waiting-tiles';
 import { salesRoutes as routes, salesWords } from './routes';
 
@@ -49,6 +50,7 @@ export const salesFeature: Feature = {
     { group: 'sales', label: contract['discountPolicies/list'].title, icon: BadgePercent, to: routes.policies() },
   ],
   slots: [
+    inSlot('background', 30, worksIn('inventory'), atStart(KeptDeliveries)),
     inSlot('homeActions', 20, sells, atStart(HomeActions)),
     inSlot('homeFigures', 35, delivers, atStart(WaitingTiles)),
     inSlot('homeSections', 10, sells, atStart(TodaysAppointments)),

@@ -15,6 +15,7 @@ import { words } from '../../../ui/language';
 import { DraftList } from '../new-order/draft-list';
 import { useDrafts } from '../new-order/drafts';
 import { salesRoutes as routes, salesWords } from '../routes';
+import { toDeliver } from './kept-deliveries';
 import { orderStatusOf } from './status';
 
 const m = { empty: msg('Chưa có đơn hàng', 'No orders yet'), number: msg('Số đơn', 'Number') };
@@ -32,7 +33,7 @@ export default function OrdersScreen({ view = 'all' }: PropsOf<typeof routes.ord
     all: {},
     mine: { ownerId: user.id },
     submitted: { status: 'submitted' },
-    toDeliver: { status: 'confirmed', delivered: false },
+    toDeliver,
   } as const;
   return (
     <ListScreen
