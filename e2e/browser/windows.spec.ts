@@ -77,3 +77,12 @@ test('a half-built voucher is still there after the page is closed', async ({ ap
   await page.goto('/vouchers/new/receipt');
   await app.see('Post voucher');
 });
+
+test('a link that is pressed twice within a frame opens its screen once', async ({ app, page, world }) => {
+  await world.signIn(app, (await world.company()).admin);
+  await app.tap('More');
+  await page.getByRole('link', { name: 'Customers' }).evaluate((link) => [link.click(), link.click()]);
+  await app.see('Add customer');
+  await app.tap('Back');
+  await app.see('Audit trail');
+});

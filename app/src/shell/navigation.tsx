@@ -41,11 +41,11 @@ const linking: LinkingOptions<Screens> = {
 
 // In a browser the navigator would take a covered screen out of the layout, and going back would style, lay out and
 // measure all of it again. Under a transparent one it stays, and is hidden in a way that keeps that work.
-const isWeb = Platform.OS === 'web';
-const stackOptions = { headerShown: false, presentation: isWeb ? 'transparentModal' : 'card' } as const;
+const keepsLayout = Platform.OS === 'web' && CSS.supports('content-visibility', 'hidden');
+const stackOptions = { headerShown: false, presentation: keepsLayout ? 'transparentModal' : 'card' } as const;
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  covered: (isWeb ? { contentVisibility: 'hidden' } : {}) as ViewStyle,
+  covered: (keepsLayout ? { contentVisibility: 'hidden' } : {}) as ViewStyle,
 });
 
 function RouteScreen({ route: { name, params } }: { route: RouteProp<ParamListBase> }) {

@@ -109,6 +109,7 @@ export function Sidebar({ trail }: { trail: string[] }) {
           return (
             <View key={group}>
               <Touchable
+                leads
                 aria-expanded={isOpen}
                 onPress={() => setToggled({ ...toggled, [group]: !isOpen })}
                 style={styles.entry}
