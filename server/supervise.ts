@@ -2,6 +2,8 @@ import cluster from 'node:cluster';
 import type { Logger } from 'pino';
 
 const RESTART_MS = 1000;
+/** Left to itself, glibc raises this as large buffers are freed, and from then on keeps their memory. */
+const ALLOCATOR = { MALLOC_MMAP_THRESHOLD_: 128 * 1024 };
 
 /** Keeps this many server processes running, and gives their address once all are listening. */
 export async function supervise(count: number, log: Logger): Promise<string> {
@@ -9,7 +11,7 @@ export async function supervise(count: number, log: Logger): Promise<string> {
 
   const start = () =>
     new Promise<string>((resolve, reject) => {
-      const worker = cluster.fork();
+      const worker = cluster.fork({ ...ALLOCATOR, ...process.env });
       worker.once('message', ({ address, problem }: { address: string; problem?: string }) =>
         problem ? reject(problem) : resolve(address),
       );

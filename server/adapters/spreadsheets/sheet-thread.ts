@@ -8,14 +8,21 @@ import { sheetFiles } from './sheet-files';
 export type Task = Parameters<Spreadsheets['read']>;
 
 const LONGEST_TASK = 2 * MINUTE;
-const resourceLimits = { maxOldGenerationSizeMb: 640, maxYoungGenerationSizeMb: 16 };
+const resourceLimits = { maxOldGenerationSizeMb: 640, maxYoungGenerationSizeMb: 4 };
 
 /** Reads one file at a time, each in a thread of its own, whose memory goes back when it ends. */
 export function sheetThread(script: URL): Spreadsheets {
   let queue: Promise<unknown> = Promise.resolve();
 
-  async function run(task: Task): Promise<Uint8Array> {
-    const worker = new Worker(script, { workerData: task, execArgv: [], resourceLimits });
+  async function run([bytes, ...how]: Task): Promise<Uint8Array> {
+    // Handed over, since cloning would copy them twice.
+    const copy = new Uint8Array(bytes);
+    const worker = new Worker(script, {
+      workerData: [copy, ...how],
+      transferList: [copy.buffer],
+      execArgv: [],
+      resourceLimits,
+    });
     try {
       return (await once(worker, 'message', { signal: AbortSignal.timeout(LONGEST_TASK) }))[0];
     } finally {

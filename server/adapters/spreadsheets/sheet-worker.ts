@@ -6,4 +6,5 @@ import type { Task } from './sheet-thread';
 const result = await sheetFiles.read(...(workerData as Task));
 
 // As bytes, so that the rows are built again only after this thread has given its memory back.
-parentPort?.postMessage(serialize(result));
+const bytes = serialize(result);
+parentPort?.postMessage(bytes, [bytes.buffer]);

@@ -9,7 +9,7 @@ import type { Cell } from '../../../ports';
 import { storedBytes } from '../../files/vault';
 import { allParts, type Part, type Source } from './all-parts';
 import { leavesOf } from './leaves';
-import { idOf, recordLeaves } from './read-pages';
+import { recordLeaves, recordsOf } from './read-pages';
 import { reportSheets } from './report-sheets';
 import { tableOf } from './table';
 
@@ -69,8 +69,7 @@ async function* workbooksOf(reader: Reader, part: Part, gathered: Gathered): Asy
   let note: string | undefined;
   const onWithheld = () => (note = m.withheld[reader.language]);
 
-  for await (const rows of part.pages(reader, onWithheld)) {
-    const records = details ? await reader.readMany(details.query, rows.map(idOf)) : rows;
+  for await (const { rows, records } of recordsOf(reader, part.pages(reader, onWithheld), details?.query)) {
     if (records.length < rows.length) onWithheld();
     gatherAttachments(records, gathered);
     for (const table of ofRows) yield* table.add(rows);

@@ -8,7 +8,7 @@ import { isExportable, isListName } from '@erp/domain/exports/exportable';
 import { LongSheet, writeWorkbook } from '../../../kernel/documents/workbook';
 import type { Handler, Reader } from '../../../kernel/handlers';
 import { layouts } from './layouts';
-import { idOf, pagesOf, recordLeaves } from './read-pages';
+import { pagesOf, recordLeaves, recordsOf } from './read-pages';
 import { reportSheets } from './report-sheets';
 import { tableOf } from './table';
 
@@ -22,12 +22,12 @@ const m = {
 
 async function listWorkbook(reader: Reader, fileName: string, list: ListName, input: object) {
   // A BOM is its lines, which its list leaves out.
-  const source = list === 'boms/list' ? 'boms/get' : list;
+  const getter = list === 'boms/list' ? 'boms/get' : undefined;
+  const source = getter ?? list;
   const { headings, rowsOf } = tableOf(reader, recordLeaves(source), layouts[source] ?? {});
   const sheet = new LongSheet(reader, { name: operationOf(list).title[reader.language], headings });
   let count = 0;
-  for await (const listed of pagesOf(reader, list, input)) {
-    const records = source === list ? listed : await reader.readMany(source, listed.map(idOf));
+  for await (const { records } of recordsOf(reader, pagesOf(reader, list, input), getter)) {
     count += records.length;
     await sheet.add(records.flatMap(rowsOf));
     // Packs and lines make more rows than there are records.

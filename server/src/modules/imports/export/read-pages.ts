@@ -6,6 +6,8 @@ import type { Reader } from '../../../kernel/handlers';
 import { leavesOf } from './leaves';
 
 const PAGE = 200;
+/** Each may have hundreds of lines. */
+const RECORDS_AT_ONCE = 50;
 
 export type Pages = AsyncIterable<unknown[]>;
 export const idOf = (record: unknown) => (record as { id: string }).id;
@@ -16,16 +18,36 @@ export function recordLeaves(name: QueryName) {
   return leavesOf((isListName(name) && schemaAt(output, ['rows', '0'])) || output);
 }
 
-/** The database reads each page while the one before it is being used. */
 export async function* pagesOf({ read }: Reader, list: ListName, input: object = {}): Pages {
-  const pageAt = (cursor: string | null) =>
-    read(list, { ...input, cursor, limit: PAGE } as Input<ListName>) as Promise<Page<unknown>>;
-  let next: Promise<Page<unknown>> | undefined = pageAt(null);
-  while (next) {
-    const { rows, nextCursor }: Page<unknown> = await next;
-    next = nextCursor ? pageAt(nextCursor) : undefined;
+  let cursor: string | null = null;
+  do {
+    const page = (await read(list, { ...input, cursor, limit: PAGE } as Input<ListName>)) as Page<unknown>;
+    yield page.rows;
+    cursor = page.nextCursor;
+  } while (cursor);
+}
+
+/** Has the database read each part while the one before it is being used. */
+async function* readingAhead<Part>(parts: AsyncIterable<Part>): AsyncGenerator<Part> {
+  const source = parts[Symbol.asyncIterator]();
+  for (let part = await source.next(); !part.done;) {
+    const next = source.next();
     // Nobody may come for it.
-    next?.catch(() => {});
-    if (rows.length) yield rows;
+    next.catch(() => {});
+    yield part.value;
+    part = await next;
   }
 }
+
+async function* withRecords({ readMany }: Reader, pages: Pages, getter?: QueryName) {
+  for await (const page of pages) {
+    while (page.length) {
+      const rows = page.splice(0, getter ? RECORDS_AT_ONCE : PAGE);
+      yield { rows, records: getter ? await readMany(getter, rows.map(idOf)) : rows };
+    }
+  }
+}
+
+/** A list's rows with their own records, for what the list leaves out. Without a getter, those are the rows. */
+export const recordsOf = (reader: Reader, pages: Pages, getter?: QueryName) =>
+  readingAhead(withRecords(reader, pages, getter));

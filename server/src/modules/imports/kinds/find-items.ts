@@ -1,5 +1,6 @@
 import { indexById, unique } from '@erp/domain/core/collections';
 import { msg } from '@erp/domain/core/text';
+import { sql } from 'kysely';
 import type { Ctx } from '../../../kernel/context';
 import { anyOf } from '../../../kernel/db/rows';
 import { itemColumns } from '../../inventory/read-items';
@@ -21,7 +22,11 @@ export const unknownItem = msg(
 const bracketed = (text: string) => /^\[(.+?)\] /.exec(text)?.[1];
 
 export async function itemFinder(ctx: Ctx, skus: (string | undefined)[]) {
-  const bySku = finderOf(await ctx.db.selectFrom('items').select(['id', 'sku']).execute(), (item) => item.sku);
+  const wanted = skus.flatMap((sku = '') => [sku, bracketed(sku) ?? []].flat());
+  // Under `is true` it stays one hashed look-up. As a join planned on an empty table, it could be a loop in a loop.
+  const isWanted = sql<boolean>`(lower(sku collate "und-x-icu") in (select lower(unnest(${wanted}::text[]) collate "und-x-icu"))) is true`;
+  const named = await ctx.db.selectFrom('items').select(['id', 'sku']).where(isWanted).execute();
+  const bySku = finderOf(named, (item) => item.sku);
   const idOf = (sku = '') => (bySku(sku)[0] ?? bySku(bracketed(sku))[0])?.id;
   const items = indexById(
     await readInBatches(unique(skus.flatMap((sku) => idOf(sku) ?? [])), (ids) =>

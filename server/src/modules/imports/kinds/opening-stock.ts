@@ -92,6 +92,48 @@ function receiptRules(held: Awaited<ReturnType<typeof loadLots>>, review: Review
   };
 }
 
+/** Checks the lines against the stock that there is, and gives those that are not in it yet. */
+async function newLines(ctx: Ctx, lines: StockLine[], review: Review<StockKey>) {
+  const held = await loadLots(ctx, lines);
+  const heldAt = new Map(held.map((lot) => [placeKey(lot), lot]));
+  const checkReceipt = receiptRules(held, review);
+  const firstRowOf = firstRows();
+  const seesCost = ctx.sees(itemFields.cost);
+  const fresh: StockLine[] = [];
+  let total = 0;
+
+  // Several of the file's warehouses may share one location, and their rows then add up.
+  await forEachInBatches([...groupBy(lines, placeKey)], ([key, together]) => {
+    const lot = heldAt.get(key);
+    const qty = decimal(sumDecimals(together.map((line) => line.qty)));
+    for (const line of together) {
+      const { row, item, lotNo, serialNo, expiry } = line;
+      const { sku } = item;
+      const first = firstRowOf(`${key}\0${line.section}`, row);
+      if (first) review.error(row, 'sku', m.twice({ sku, row: first }));
+      if (!lot) checkReceipt(line);
+      else if (qty !== lot.qty && qty !== lot.opening?.qty)
+        review.error(row, 'qty', m.held({ sku, qty: numberText(lot.opening?.qty ?? lot.qty) }));
+      else if (line.qty === lot.opening?.qty && Math.abs((line.value ?? lot.opening.value) - lot.opening.value) > 1)
+        review.warn(row, null, m.otherValue);
+
+      const value =
+        line.value ??
+        (seesCost ? ifGiven(item.cost ?? undefined, (cost) => roundMoney(Big(cost).times(line.qty))) : undefined);
+      const values = { sku, qty: line.qty, lotNo, serialNo, expiry, value };
+      if (!lot && total + (value ?? 0) > MAX_MONEY) review.error(row, 'qty', overLimit().text);
+      if (!review.record(row, item.name, lot && values, values)) continue;
+      if (seesCost && value === undefined) review.warn(row, 'unitCost', m.noCost({ sku }));
+      total += value ?? 0;
+      fresh.push(line);
+    }
+  });
+
+  review.total(m.qty, numberText(sumDecimals(fresh.map((line) => line.qty))));
+  if (seesCost) review.total(m.value, moneyText(total, review.currency));
+  return fresh;
+}
+
 export const openingStock: Importer<StockKey> = {
   columns: stockSheet,
   required: [['sku'], ['qty']],
@@ -101,44 +143,7 @@ export const openingStock: Importer<StockKey> = {
   ],
 
   async plan(ctx, rows, review) {
-    const lines = await stockLines(ctx, rows, review);
-    const held = await loadLots(ctx, lines);
-    const heldAt = new Map(held.map((lot) => [placeKey(lot), lot]));
-    const checkReceipt = receiptRules(held, review);
-    const firstRowOf = firstRows();
-    const seesCost = ctx.sees(itemFields.cost);
-    const fresh: StockLine[] = [];
-    let total = 0;
-
-    // Several of the file's warehouses may share one location, and their rows then add up.
-    await forEachInBatches([...groupBy(lines, placeKey)], ([key, together]) => {
-      const lot = heldAt.get(key);
-      const qty = decimal(sumDecimals(together.map((line) => line.qty)));
-      for (const line of together) {
-        const { row, item, lotNo, serialNo, expiry } = line;
-        const { sku } = item;
-        const first = firstRowOf(`${key}\0${line.section}`, row);
-        if (first) review.error(row, 'sku', m.twice({ sku, row: first }));
-        if (!lot) checkReceipt(line);
-        else if (qty !== lot.qty && qty !== lot.opening?.qty)
-          review.error(row, 'qty', m.held({ sku, qty: numberText(lot.opening?.qty ?? lot.qty) }));
-        else if (line.qty === lot.opening?.qty && Math.abs((line.value ?? lot.opening.value) - lot.opening.value) > 1)
-          review.warn(row, null, m.otherValue);
-
-        const value =
-          line.value ??
-          (seesCost ? ifGiven(item.cost ?? undefined, (cost) => roundMoney(Big(cost).times(line.qty))) : undefined);
-        const values = { sku, qty: line.qty, lotNo, serialNo, expiry, value };
-        if (!lot && total + (value ?? 0) > MAX_MONEY) review.error(row, 'qty', overLimit().text);
-        if (!review.record(row, item.name, lot && values, values)) continue;
-        if (seesCost && value === undefined) review.warn(row, 'unitCost', m.noCost({ sku }));
-        total += value ?? 0;
-        fresh.push(line);
-      }
-    });
-
-    review.total(m.qty, numberText(sumDecimals(fresh.map((line) => line.qty))));
-    if (seesCost) review.total(m.value, moneyText(total, review.currency));
+    const fresh = await newLines(ctx, await stockLines(ctx, rows, review), review);
     return savedInBatches(fresh, (batch) => receiveOpeningStock(ctx, batch));
   },
 };

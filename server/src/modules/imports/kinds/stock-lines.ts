@@ -119,13 +119,13 @@ export async function stockLines(ctx: Ctx, rows: Row<StockKey>[], review: Review
     review.check(
       row,
       receiptLine,
-      { ...line, unitCost: ifGiven(values[costColumn], decimal) },
+      { unitCost: ifGiven(values[costColumn], decimal), ...line },
       { unitCost: costColumn },
     );
     checkTracking(line, review);
     // The cost keeps all its decimals, so that the stock is worth exactly what the file says.
     if (!review.isFaulty(row))
-      lines.push({ ...line, unitCost: worth?.div(line.qty).toFixed(), value: ifGiven(worth, roundMoney) });
+      lines.push(Object.assign(line, { unitCost: worth?.div(line.qty).toFixed(), value: ifGiven(worth, roundMoney) }));
   });
   return lines;
 }
