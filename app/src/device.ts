@@ -4,6 +4,7 @@ import type { DocumentType } from '@erp/domain/files/entities';
 import type { PushAddress } from '@erp/domain/notifications/push';
 import { createContext, use, type ComponentType } from 'react';
 import type { ClientDevice } from './data/client-device';
+import type { ArrivingFile } from './data/transport';
 
 /** `undecided` means that the system will still ask. */
 export type Permission = 'granted' | 'undecided' | 'denied';
@@ -75,7 +76,7 @@ export interface Device extends ClientDevice {
   hasCameraApp: boolean;
   pickDocument(types: readonly DocumentType[]): Promise<DeviceFile | undefined>;
   /** The share sheet on a phone, a download in a browser. */
-  share(file: DeviceFile): Promise<void>;
+  share(file: ArrivingFile): Promise<void>;
   /** A page cannot open the browser's settings. */
   openSettings?: () => void;
   /** Names the browser's tab after the screen in view. */

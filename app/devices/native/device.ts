@@ -5,7 +5,8 @@ import { getLocales } from 'expo-localization';
 import { shareAsync } from 'expo-sharing';
 import { AppState, Linking, Platform, Vibration } from 'react-native';
 import { inTurns } from '../../src/data/client-device';
-import type { Device, DeviceFile } from '../../src/device';
+import type { ArrivingFile } from '../../src/data/transport';
+import type { Device } from '../../src/device';
 import { camera, ScannerView } from './camera';
 import { DatePicker } from './date-picker';
 import { locator } from './location';
@@ -14,10 +15,16 @@ import { push } from './push';
 import { SelfieView } from './selfie-view';
 import { encryptedStore, secrets } from './storage';
 
-async function share({ name, contentType, bytes }: DeviceFile) {
+async function share({ name, contentType, pourInto }: ArrivingFile) {
   const file = new File(Paths.cache, name.replace(/[\\/:*?"<>|#%]/g, '-'));
   file.create({ overwrite: true });
-  file.write(bytes);
+  const handle = file.open();
+  try {
+    await pourInto((piece) => handle.writeBytes(piece)).finally(() => handle.close());
+  } catch (error) {
+    file.delete();
+    throw error;
+  }
   await shareAsync(file.uri, { mimeType: contentType, dialogTitle: name });
 }
 

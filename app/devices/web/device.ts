@@ -1,5 +1,6 @@
 import { lazy } from 'react';
-import type { Device, DeviceFile } from '../../src/device';
+import type { ArrivingFile } from '../../src/data/transport';
+import type { Device } from '../../src/device';
 import { camera } from './camera';
 import { DatePicker } from './date-picker';
 import { locator } from './location';
@@ -16,8 +17,11 @@ function listening(target: EventTarget, type: string, listener: (event: Event) =
   return () => target.removeEventListener(type, listener);
 }
 
-async function download({ name, contentType, bytes }: DeviceFile) {
-  const href = URL.createObjectURL(new Blob([bytes], { type: contentType }));
+async function download({ name, contentType, pourInto }: ArrivingFile) {
+  // A browser may move blobs to its disk, unlike bytes that the page holds.
+  const pieces: Blob[] = [];
+  await pourInto((piece) => pieces.push(new Blob([piece])));
+  const href = URL.createObjectURL(new Blob(pieces, { type: contentType }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
 }

@@ -18,7 +18,7 @@ import type { Monitor } from './monitor';
 import { Outbox, type Queueing, type Written } from './outbox';
 import { ReadCache } from './read-cache';
 import { Session, type Me } from './session';
-import { ApiError, isPassing, PATIENT_TIMEOUT_MS, type Sending } from './transport';
+import { ApiError, isPassing, PATIENT_TIMEOUT_MS, type ArrivingFile, type Sending } from './transport';
 
 /** How long a read waits for the server when the local copy could answer it. */
 const PATIENCE_MS = 1500;
@@ -141,6 +141,12 @@ export class Client {
     return (await this.session.post(name, input as object, { timeoutMs: PATIENT_TIMEOUT_MS })) as NonNullable<
       Sending['upload']
     > & { name: string };
+  }
+
+  /** The same for a file of any size, which is never held whole. */
+  async startDownload<Name extends DownloadName>(name: Name, input: Input<Name>) {
+    const sending = { timeoutMs: PATIENT_TIMEOUT_MS, inPieces: true };
+    return (await this.session.post(name, input as object, sending)) as ArrivingFile;
   }
 
   async refreshMe(): Promise<void> {

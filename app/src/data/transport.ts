@@ -35,6 +35,16 @@ export interface Sending {
   token?: string;
   upload?: { contentType: string; bytes: Uint8Array<ArrayBuffer> };
   timeoutMs?: number;
+  /** Has a file answered as an `ArrivingFile`. The time limit is then for each pause in it. */
+  inPieces?: boolean;
+}
+
+/** A file that may be larger than the app's memory. */
+export interface ArrivingFile {
+  name: string;
+  contentType: string;
+  /** Resolves once all of it has been written. */
+  pourInto(write: (piece: Uint8Array<ArrayBuffer>) => void): Promise<void>;
 }
 
 /** Posts to the server, and learns from each try whether it can be reached and what time it has. */
@@ -56,7 +66,7 @@ export class Transport {
   async post(
     name: OperationName,
     input: object,
-    { token, upload, timeoutMs = TIMEOUT_MS }: Sending = {},
+    { token, upload, timeoutMs = TIMEOUT_MS, inPieces }: Sending = {},
   ): Promise<unknown> {
     const { serverAddress, language } = this.preferences();
     const query = Object.entries(upload ? input : {}).map(
@@ -65,6 +75,7 @@ export class Transport {
     const abort = new AbortController();
     const timer = setTimeout(() => abort.abort(), timeoutMs);
     const sentAt = Date.now();
+    const lost = () => new ApiError(0, { code: 'unreachable', message: unreachable[language] });
     try {
       const response = await this.device.fetch(`${serverAddress}/${name}${upload ? `?${query.join('&')}` : ''}`, {
         method: 'POST',
@@ -77,7 +88,11 @@ export class Transport {
         signal: abort.signal,
       });
       this.readClock(response, sentAt);
-      const body = await bodyOf(response);
+      const body = await bodyOf(response, async () =>
+        inPieces
+          ? { pourInto: pouring(response, abort, timeoutMs, lost) }
+          : { bytes: new Uint8Array(await response.arrayBuffer()) },
+      );
       this.setOnline(true);
       this.onAnswered?.(name, sentAt);
       if (!response.ok) throw new ApiError(response.status, body as Failure);
@@ -85,7 +100,7 @@ export class Transport {
     } catch (error) {
       if (error instanceof ApiError) throw error;
       this.setOnline(false);
-      throw new ApiError(0, { code: 'unreachable', message: unreachable[language] });
+      throw lost();
     } finally {
       clearTimeout(timer);
     }
@@ -100,12 +115,31 @@ export class Transport {
   }
 }
 
-async function bodyOf(response: Response): Promise<unknown> {
+const pouring =
+  ({ body }: Response, abort: AbortController, longestPauseMs: number, lost: () => Error): ArrivingFile['pourInto'] =>
+  async (write) => {
+    const reader = body?.getReader();
+    for (;;) {
+      const timer = setTimeout(() => abort.abort(), longestPauseMs);
+      const piece = await reader?.read().catch(() => undefined);
+      clearTimeout(timer);
+      if (!piece || abort.signal.aborted) throw lost();
+      if (piece.done) return;
+      try {
+        write(piece.value);
+      } catch (error) {
+        abort.abort();
+        throw error;
+      }
+    }
+  };
+
+async function bodyOf(response: Response, contentOfFile: () => Promise<object>): Promise<unknown> {
   const fileName = /filename\*=UTF-8''(.+)/.exec(response.headers.get('content-disposition') ?? '')?.[1];
-  if (!fileName) return response.json();
+  if (!fileName || !response.ok) return response.json();
   return {
     name: decodeURIComponent(fileName),
     contentType: response.headers.get('content-type'),
-    bytes: new Uint8Array(await response.arrayBuffer()),
+    ...(await contentOfFile()),
   };
 }

@@ -1,8 +1,9 @@
 import { operationOf, type CommandName, type DownloadName, type Input, type Output } from '@erp/domain/contract';
 import { msg } from '@erp/domain/core/text';
+import { MEGABYTE } from '@erp/domain/files/entities';
 import { use, useEffect, useRef, useState } from 'react';
 import type { Queueing, Written } from '../data/outbox';
-import { ApiError, isPassing } from '../data/transport';
+import { ApiError, isPassing, type ArrivingFile } from '../data/transport';
 import { useClient } from '../data/use-client';
 import { useDevice } from '../device';
 import type { Label } from '../ui/language';
@@ -93,21 +94,35 @@ export function useCommand<Name extends CommandName>(name: Name) {
   return { run, isBusy };
 }
 
+function counted(file: ArrivingFile, onMegabytes: (whole: number) => void): ArrivingFile {
+  let bytes = 0;
+  return {
+    ...file,
+    pourInto: (write) =>
+      file.pourInto((piece) => {
+        write(piece);
+        onMegabytes(Math.floor((bytes += piece.length) / MEGABYTE));
+      }),
+  };
+}
+
 /** Fetches a file and hands it to the share sheet, or the browser's downloads. */
 export function useDownload<Name extends DownloadName>(name: Name) {
   const client = useClient();
   const device = useDevice();
   const { toast } = usePrompts();
   const [isBusy, setBusy] = useState(false);
+  const [megabytes, setMegabytes] = useState(0);
 
   function run(input: Input<Name>) {
     setBusy(true);
+    setMegabytes(0);
     client
-      .download(name, input)
-      .then((file) => device.share(file))
+      .startDownload(name, input)
+      .then((file) => device.share(counted(file, setMegabytes)))
       .catch((error: unknown) => toast(problemOf(error), 'bad'))
       .finally(() => setBusy(false));
   }
 
-  return { run, isBusy };
+  return { run, isBusy, megabytes };
 }

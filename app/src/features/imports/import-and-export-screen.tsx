@@ -32,12 +32,16 @@ const m = {
     'All of the company’s data comes as one ZIP file, with a workbook for each kind of record.',
   ),
   withFiles: msg('Kèm ảnh chứng từ và hóa đơn gốc', 'Include receipts and original invoices'),
+  soFar: msg(
+    'Đã tải {megabytes} MB. Hãy để ứng dụng mở: dữ liệu nhiều năm cần vài phút.',
+    '{megabytes} MB so far. Keep the app open: years of data take some minutes.',
+  ),
   stock: msg('Xuất tồn kho theo lô', 'Export stock by lot'),
 };
 
 function AllData() {
   const [withFiles, setWithFiles] = useState(false);
-  const { run, isBusy } = useDownload('exports/all');
+  const { run, isBusy, megabytes } = useDownload('exports/all');
   return (
     <>
       <Txt color="quiet">{m.all}</Txt>
@@ -48,6 +52,7 @@ function AllData() {
         isBusy={isBusy}
         onPress={() => run({ withFiles })}
       />
+      {isBusy && <Txt kind="detail">{m.soFar({ megabytes })}</Txt>}
     </>
   );
 }
