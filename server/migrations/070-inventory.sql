@@ -136,7 +136,7 @@ create table stock_vouchers (
 create index stock_vouchers_by_date on stock_vouchers (company_id, date, seq);
 create index stock_vouchers_by_type on stock_vouchers (company_id, type, date, seq);
 create index stock_vouchers_by_number on stock_vouchers (company_id, short_number);
-create index stock_vouchers_by_party on stock_vouchers (company_id, party_id, date, id) where party_id is not null;
+create index stock_vouchers_by_party on stock_vouchers (company_id, party_id, date, seq) where party_id is not null;
 create index stock_vouchers_by_source on stock_vouchers (company_id, source_id) where source_id is not null;
 create unique index stock_vouchers_reversed_once on stock_vouchers (company_id, reverses_id) where reverses_id is not null;
 create trigger append_only before update or delete on stock_vouchers execute function refuse_change();

@@ -1,3 +1,4 @@
+import { addDays, dateIn } from '@erp/domain/core/dates';
 import { fold, searchWords } from '@erp/domain/core/text';
 import { expect, test } from 'vitest';
 import { commit } from '../imports/files';
@@ -19,4 +20,33 @@ test('the index finds what holds the words, whatever their length and characters
     const holdsWords = ({ code, name }) => searchWords(search).every((word) => fold(`${code} ${name}`).includes(word));
     expect(await found(search), search).toEqual(everyone.filter(holdsWords));
   }
+});
+
+test('documents are found by their party and by their number, a page at a time in either order', async () => {
+  const { admin, addCustomer } = await server.company();
+  const [named, other] = [await addCustomer({ name: 'Quán 77' }), await addCustomer({ name: 'Khác' })];
+  for (const [day, [party, number]] of [
+    [named, '1'],
+    [other, '77'],
+    [named, '2'],
+    [other, '3'],
+  ].entries()) {
+    const date = addDays(dateIn(server.clock.now().toISOString(), 'UTC'), day - 5);
+    await admin.call('invoices/submit', {
+      kind: 'receivable',
+      partyId: party.id,
+      number,
+      date,
+      dueDate: date,
+      amount: 1000,
+    });
+  }
+  async function numbers(input) {
+    const { rows, nextCursor } = await admin.call('invoices/list', { ...input, limit: 1 });
+    return [...rows.map((row) => row.number), ...(nextCursor ? await numbers({ ...input, cursor: nextCursor }) : [])];
+  }
+  expect(await numbers({ search: 'quan' })).toEqual(['2', '1']);
+  expect(await numbers({ search: 'qu', descending: false })).toEqual(['1', '2']);
+  expect(await numbers({ search: '77' })).toEqual(['2', '77', '1']);
+  expect(await numbers({ search: 'quan', kind: 'payable' })).toEqual([]);
 });

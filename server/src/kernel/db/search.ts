@@ -27,8 +27,8 @@ export function foldsToWords(columns: string[], search?: string) {
 }
 
 /** Fetches a few rows by key. Given `= any(…)`, a page's plan may walk the whole list to find them. */
-export const isOneOf = (table: TableName, ids: string[]) =>
-  sql<boolean>`${sql.ref(`${table}.id`)} in (select unnest(${ids}::uuid[]))`;
+export const isOneOf = (column: string, ids: string[]) =>
+  sql<boolean>`${sql.ref(column)} in (select unnest(${ids}::uuid[]))`;
 
 const TRIGRAM = 3;
 
@@ -72,7 +72,8 @@ export async function indexedSearch(
   if (!words.length) return { matches: sql`true` };
   const holds = holdsWords(`${table}.searchText`, search);
   const matches = alsoIds.length ? sql`${holds} or ${sql.ref(`${table}.id`)} = any(${alsoIds}::uuid[])` : holds;
-  const walked = { matches: walkedFor(matches) };
+  // The planner cannot see into `coalesce`. So it expects many matches, and walks the list instead of sorting them.
+  const walked = { matches: sql<boolean>`coalesce(${matches}, false)` };
   if ((tableLengths.get(table) ?? Infinity) <= walkedUpTo) return walked;
 
   const trigrams = unique(words.flatMap(trigramsOf));
@@ -89,8 +90,5 @@ export async function indexedSearch(
   tableLengths.set(table, rows[0]?.length);
   if (!rows[0]?.ids) return walked;
   const ids = [...rows[0].ids, ...alsoIds];
-  return { matches: isOneOf(table, ids), ids };
+  return { matches: isOneOf(`${table}.id`, ids), ids };
 }
-
-/** The planner cannot see into `coalesce`. So it expects many matches, and walks the list instead of sorting them. */
-export const walkedFor = (matches: RawBuilder<unknown>) => sql<boolean>`coalesce(${matches}, false)`;

@@ -6,8 +6,8 @@ import { sql } from 'kysely';
 import type { CompanyCtx } from '../../kernel/context';
 import { pageOfRows } from '../../kernel/db/page';
 import { anyOf } from '../../kernel/db/rows';
-import { indexedSearch } from '../../kernel/db/search';
 import type { UseCase } from '../../kernel/handlers';
+import { searchDocuments } from '../parties/search-documents';
 import { itemNameColumns } from './read-items';
 import { movesOf } from './read-moves';
 import { receiptsOf } from './receipts';
@@ -42,10 +42,7 @@ export const listVouchers: UseCase<'vouchers/list'> = async (ctx, { type, partyI
   if (digits) {
     vouchers = vouchers.where('shortNumber', '=', digits).where('number', 'ilike', `${letters}%`);
   } else if (search) {
-    const { matches } = await indexedSearch(ctx.db, 'parties', search);
-    const parties = ctx.db.selectFrom('parties').select('id').where(matches);
-    if (!(await parties.limit(1).executeTakeFirst())) return { rows: [], nextCursor: null };
-    vouchers = vouchers.where('partyId', 'in', parties);
+    vouchers = vouchers.where((await searchDocuments(ctx, 'stockVouchers', search)).matches);
   }
   return pageOfRows(vouchers, page, { by: ['date', 'seq'], descending: true });
 };
