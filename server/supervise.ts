@@ -2,8 +2,8 @@ import cluster from 'node:cluster';
 import type { Logger } from 'pino';
 
 const RESTART_MS = 1000;
-/** Left to itself, glibc raises this as large buffers are freed, and from then on keeps their memory. */
-const ALLOCATOR = { MALLOC_MMAP_THRESHOLD_: 128 * 1024 };
+/** Unless a threshold is set, glibc raises its own as large buffers are freed, and from then on keeps their memory. */
+const ALLOCATOR = { MALLOC_TRIM_THRESHOLD_: 2 * 1024 * 1024 };
 
 /** Keeps this many server processes running, and gives their address once all are listening. */
 export async function supervise(count: number, log: Logger): Promise<string> {

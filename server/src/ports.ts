@@ -73,7 +73,8 @@ export interface Workbook {
   addSheet(sheet: Sheet): Promise<void>;
   /** To the latest sheet. */
   addRows(rows: Cell[][]): Promise<void>;
-  finish(): Promise<Uint8Array>;
+  /** The file, in pieces. */
+  finish(): Promise<Uint8Array[]>;
 }
 
 export interface Spreadsheets {

@@ -3,10 +3,12 @@ import { crc32, createDeflateRaw } from 'node:zlib';
 import { Zip, type ZipInputFile } from 'fflate';
 
 const DEFLATED = 8;
+/** Buffers this large go back to the system when they are freed. */
+const CHUNK_BYTES = 256 * 1024;
 
 /** One XML file of a workbook. It is packed as it is written, on zlib's own threads, and only kept packed. */
 export class PackedPart {
-  private readonly deflater = createDeflateRaw({ level: 4 });
+  private readonly deflater = createDeflateRaw({ level: 4, chunkSize: CHUNK_BYTES });
   private readonly packed: Uint8Array<ArrayBuffer>[] = [];
   private readonly file: ZipInputFile;
 
@@ -28,7 +30,7 @@ export class PackedPart {
     if (this.deflater.writableNeedDrain) await once(this.deflater, 'drain');
   }
 
-  static async zip(parts: PackedPart[]): Promise<Uint8Array> {
+  static async zip(parts: PackedPart[]): Promise<Uint8Array[]> {
     await Promise.all(parts.map(({ deflater }) => once(deflater.end(), 'end')));
     const chunks: Uint8Array[] = [];
     const archive = new Zip((error, chunk) => {
@@ -40,6 +42,6 @@ export class PackedPart {
       packed.forEach((chunk, index) => file.ondata?.(null, chunk, index === packed.length - 1));
     }
     archive.end();
-    return Buffer.concat(chunks);
+    return chunks;
   }
 }

@@ -74,7 +74,7 @@ export class ExcelWorkbook implements Workbook {
     }
   }
 
-  finish(): Promise<Uint8Array> {
+  finish(): Promise<Uint8Array[]> {
     const sheets = this.sheets.map((sheet) => ({
       ...sheet,
       range: `A1:${sheet.letters.at(-1) ?? 'A'}${sheet.rowCount}`,

@@ -6,7 +6,7 @@ test('the built worker reads a workbook, and a broken one does not hold up the n
   const rows = Array.from({ length: 1500 }, (_, index) => [`0${index}`, index]);
   const workbook = await thread.create();
   await workbook.addSheet({ name: 'A', headings: ['SKU', 'Price'], rows });
-  const bytes = await workbook.finish();
+  const bytes = Buffer.concat(await workbook.finish());
   expect(
     await Promise.all([
       thread.read(bytes.subarray(0, 500), 'excel', 2000),

@@ -7,7 +7,7 @@ async function written(sheets, laterRows = []) {
   const workbook = await sheetFiles.create();
   for (const sheet of sheets) await workbook.addSheet({ name: 'A', headings: ['Value'], rows: [], ...sheet });
   await workbook.addRows(laterRows);
-  return workbook.finish();
+  return Buffer.concat(await workbook.finish());
 }
 
 test('a workbook keeps text as text, and dates and numbers as such', async () => {

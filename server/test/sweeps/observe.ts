@@ -21,7 +21,7 @@ vi.spyOn(sheetFiles, 'create').mockImplementation(async () => {
   return {
     addSheet: async (sheet) => void sheets.push(sheet),
     addRows: async (rows) => void sheets.at(-1).rows.push(...rows),
-    finish: async () => Buffer.from(JSON.stringify(sheets)),
+    finish: async () => [Buffer.from(JSON.stringify(sheets))],
   };
 });
 

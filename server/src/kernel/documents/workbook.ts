@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { documentTypes } from '@erp/domain/files/entities';
 import type { Cell, Sheet, Workbook } from '../../ports';
 import type { Reader } from '../handlers';
@@ -6,10 +7,10 @@ export const EXCEL_DIGITS = 15;
 export const EXCEL_DAY_ZERO = '1899-12-30';
 
 /** `name` has no ending. */
-const workbookFile = (name: string, body: Uint8Array) => ({
+const workbookFile = (name: string, pieces: Uint8Array[]) => ({
   name: `${name.replace(/[\\/:]/g, '-')}.xlsx`,
   contentType: documentTypes.xlsx,
-  body,
+  body: Readable.from(pieces),
 });
 
 /** An Excel file of sheets that are short enough to hold whole. */

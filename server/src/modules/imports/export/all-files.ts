@@ -21,7 +21,7 @@ const m = {
   withheld: msg('Chưa đủ: vai trò của bạn không được xem hết.', 'Incomplete: your role may not see all of these.'),
 };
 
-export type Entry = { name: string; body: Uint8Array };
+export type Entry = { name: string; body: AsyncIterable<Uint8Array> | Uint8Array[] };
 
 /** What is gathered on the way, for the last entries. */
 interface Gathered {
@@ -88,7 +88,7 @@ async function* attachedFiles(reader: Reader, { contents, attachments }: Gathere
     const file = await reader.read('files/get', { id }).catch(unlessWithheld);
     if (!file) continue;
     const name = `${(count += 1)} ${holder} ${file.name}`.replace(/[\\/:*?"<>|]/g, '-');
-    yield { name: `${folder}/${name}`, body: await storedBytes(reader, file) };
+    yield { name: `${folder}/${name}`, body: [await storedBytes(reader, file)] };
   }
   contents.push([folder, count, count < attachments.length ? m.withheld[reader.language] : null]);
 }

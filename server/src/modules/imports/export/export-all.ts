@@ -29,7 +29,8 @@ async function* zipped(entries: AsyncIterable<Entry>): AsyncGenerator<Uint8Array
   for await (const { name, body } of entries) {
     const file = new ZipPassThrough(name);
     archive.add(file);
-    file.push(body, true);
+    for await (const piece of body) file.push(piece);
+    file.push(new Uint8Array(), true);
     yield* chunks.splice(0);
   }
   archive.end();
