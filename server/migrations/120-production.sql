@@ -34,10 +34,32 @@ create table boms (
   name text,
   shelf_life_days int check (shelf_life_days > 0),
   archived boolean not null,
+  -- The product's, so that the list is sorted and searched without looking every product up.
+  item_name text collate "vi-x-icu" not null,
+  search_text text not null,
   primary key (company_id, id),
   foreign key (company_id, product_item_id) references items
 );
 create index boms_by_product on boms (company_id, product_item_id);
+create index boms_by_name on boms (company_id, item_name, id) include (archived, search_text);
+
+create function copy_words_from_product() returns trigger language plpgsql as $$
+begin
+  -- The lock makes a rename wait, and then find this row.
+  select name, search_text into new.item_name, new.search_text
+  from items where company_id = new.company_id and id = new.product_item_id for share;
+  return new;
+end $$;
+create trigger copy_words before insert on boms for each row execute function copy_words_from_product();
+
+create function copy_words_to_boms() returns trigger language plpgsql as $$
+begin
+  update boms set item_name = new.name, search_text = new.search_text
+  where company_id = new.company_id and product_item_id = new.id;
+  return null;
+end $$;
+create trigger copy_words after update on items for each row
+when (old.name <> new.name or old.search_text <> new.search_text) execute function copy_words_to_boms();
 
 create table bom_lines (
   company_id uuid not null default current_company(),

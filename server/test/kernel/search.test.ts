@@ -50,3 +50,16 @@ test('documents are found by their party and by their number, a page at a time i
   expect(await numbers({ search: '77' })).toEqual(['2', '77', '1']);
   expect(await numbers({ search: 'quan', kind: 'payable' })).toEqual([]);
 });
+
+test('a BOM is sorted and found by the name that its product has now', async () => {
+  const { admin, addItem } = await server.company();
+  // With so many, "tr" is a common search, which does not go through the items' index.
+  await commit(admin, 'items', ['SKU,Name', ...Array.from({ length: 20 }, (_, n) => `W${n},Trà`)].join('\n'));
+  const [part, table, chair] = [await addItem(), await addItem({ name: 'Bàn' }), await addItem({ name: 'Ghế' })];
+  for (const { id } of [table, chair])
+    await admin.call('boms/save', { productItemId: id, lines: [{ itemId: part.id, qtyPerUnit: '1' }] });
+  const names = async (search) => (await admin.call('boms/list', { search })).rows.map((bom) => bom.itemName);
+  expect([await names(), await names('tr')]).toEqual([['Bàn', 'Ghế'], []]);
+  await admin.call('items/save', { id: table.id, name: 'Trường kỷ' });
+  expect([await names(), await names('tr')]).toEqual([['Ghế', 'Trường kỷ'], ['Trường kỷ']]);
+});

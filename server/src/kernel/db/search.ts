@@ -40,12 +40,18 @@ function trigramsOf(word: string): string[] {
 
 const lexeme = (text: string) => `'${text.replace(/['\\]/g, '$&$&')}'`;
 
-/** Of the first rows of a table: how many are looked at, and how many matches among them make a search common. */
-const SAMPLE = { rows: 300, matches: 15 };
+/** So many matches in a sample make a search common. The index would gather all of its matches before it gave one. */
+const COMMON = sql.lit(15);
 
-const isRare = (table: TableName, holds: RawBuilder<boolean>) => sql`(
-  select count(*) < ${sql.lit(SAMPLE.matches)}
-  from (select search_text from ${sql.table(table)} where search_text is not null limit ${sql.lit(SAMPLE.rows)}) ${sql.table(table)}
+const isCommonInFirstRows = (table: TableName, holds: RawBuilder<boolean>) => sql`(
+  select count(*) >= ${COMMON}
+  from (select search_text from ${sql.table(table)} where search_text is not null limit 300) ${sql.table(table)}
+  where ${holds})`;
+
+/** On several of about twelve pages, so that one run of like rows does not pass for many. */
+const isCommonAllOver = (table: TableName, holds: RawBuilder<boolean>) => sql`(
+  select count(*) >= ${COMMON} and count(distinct (ctid::text::point)[0]) >= 4
+  from ${sql.table(table)} tablesample system (1200.0 / greatest(relpages, 120)) repeatable (0)
   where ${holds})`;
 
 export interface Search {
@@ -77,13 +83,14 @@ export async function indexedSearch(
   if ((tableLengths.get(table) ?? Infinity) <= walkedUpTo) return walked;
 
   const trigrams = unique(words.flatMap(trigramsOf));
-  const terms = trigrams.length ? trigrams.map(lexeme) : words.map((word) => `${lexeme(word)}:*`);
-  // The index gathers every match of a prefix before it gives the first, so it is not asked for a common one.
+  const terms = (trigrams.length ? trigrams.map(lexeme) : words.map((word) => `${lexeme(word)}:*`)).join(' & ');
+  // A prefix costs the index most, so its sample is one that a small company among large ones also fills.
+  const isCommon = (trigrams.length ? isCommonAllOver : isCommonInFirstRows)(table, holds);
   const { rows } = await sql<{ length: number; ids: string[] | null }>`
     select reltuples as length, case when reltuples <= ${walkedUpTo} then null
-      when ${trigrams.length ? sql`true` : isRare(table, holds)} then (
+      when not ${isCommon} then (
         select coalesce(json_agg(id), '[]')
-        from search_ids(${snakeCase(table)}, ${terms.join(' & ')}, ${patternsOf(search)}, ${sql.lit(FEW + 1)}) found (id)
+        from search_ids(${snakeCase(table)}, ${terms}, ${patternsOf(search)}, ${sql.lit(FEW + 1)}) found (id)
         having count(*) <= ${sql.lit(FEW)})
       end as ids
     from pg_class where oid = ${snakeCase(table)}::regclass`.execute(db);

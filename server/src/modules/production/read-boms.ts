@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { CompanyCtx } from '../../kernel/context';
 import { pageOfRows } from '../../kernel/db/page';
 import { anyOf } from '../../kernel/db/rows';
-import { indexedSearch } from '../../kernel/db/search';
+import { holdsWords, indexedSearch } from '../../kernel/db/search';
 import type { UseCase } from '../../kernel/handlers';
 import { availableSql, itemNameColumns } from '../inventory/read-items';
 import { unitCostOf } from './components';
@@ -17,7 +17,7 @@ export const bomsOf = (ctx: CompanyCtx) =>
     .crossJoinLateral((eb) =>
       eb
         .selectFrom('items')
-        .select(['items.id', 'items.name', 'items.archived', 'sku', 'unit', 'searchText'])
+        .select(['items.id', 'items.name', 'items.archived', 'sku', 'unit'])
         .whereRef('items.id', '=', 'boms.productItemId')
         .limit(sql.lit(1))
         .as('items'),
@@ -35,11 +35,11 @@ export const bomsOf = (ctx: CompanyCtx) =>
     .select(sql<number>`(select count(*) from bom_lines where bom_id = boms.id)`.as('componentCount'));
 
 export const listBoms: UseCase<'boms/list'> = async (ctx, { productItemId, archived = false, search, ...page }) => {
-  const { matches, ids } = await indexedSearch(ctx.db, 'items', search);
+  const { ids } = await indexedSearch(ctx.db, 'items', search);
   const boms = bomsOf(ctx)
     .where((eb) => eb.and({ productItemId, 'boms.archived': archived }))
-    .where((eb) => (ids ? eb('productItemId', '=', anyOf(ids)) : matches));
-  return pageOfRows(boms, page, { by: ['items.name', 'boms.id'] });
+    .where((eb) => (ids ? eb('productItemId', '=', anyOf(ids)) : holdsWords('boms.searchText', search)));
+  return pageOfRows(boms, page, { by: ['boms.itemName', 'boms.id'] });
 };
 
 export const getBom: UseCase<'boms/get'> = async (ctx, { id }) => {

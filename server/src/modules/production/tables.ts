@@ -15,7 +15,14 @@ declare module '../../kernel/db/tables' {
       endedAt: string | null;
       userId: string;
     };
-    boms: { id: string; productItemId: string; name: string | null; shelfLifeDays: number | null; archived: boolean };
+    boms: {
+      id: string;
+      productItemId: string;
+      name: string | null;
+      shelfLifeDays: number | null;
+      archived: boolean;
+      itemName: GeneratedAlways<string>;
+    };
     bomLines: Component & { bomId: string; lineNo: number };
     productionOrders: {
       id: string;
