@@ -1,6 +1,8 @@
+import { MINUTE } from '@erp/domain/core/dates';
 import { unzipSync } from 'fflate';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { sheetFiles } from '../../adapters/spreadsheets/sheet-files';
+import { ExcelWorkbook } from '../../adapters/spreadsheets/write-excel';
 import { handlers } from '../../src/modules';
 import { refusal, testServer } from '../support/test-server';
 import { takeTour } from '../tour/tour';
@@ -9,6 +11,8 @@ import { commit, download, sheetsOf } from './files';
 vi.mock('@erp/domain/imports/kinds', async (original) => ({ ...(await original()), MAX_IMPORT_ROWS: 450 }));
 
 const server = await testServer();
+// After an abort `fetch` opens a spare connection, which a closing server would wait for.
+afterAll(() => server.http.server.closeAllConnections());
 
 /** Each workbook's first sheet without its headings, and the size of any other file. */
 const allDataOf = async (person, input = {}) =>
@@ -28,6 +32,8 @@ function holdDownloads() {
   onTestFinished(() => held.mockRestore());
   return { release, reached: (count) => expect.poll(() => held.mock.calls.length).toBe(count) };
 }
+
+const connectionsInUse = () => server.services.pool.totalCount - server.services.pool.idleCount;
 
 const overHttp = async (person, signal) => {
   const headers = { authorization: `Bearer ${await person.token()}`, 'content-type': 'application/json' };
@@ -102,7 +108,22 @@ test('a third download at once is refused, and those that are given up free thei
   leaving.abort();
   await two;
   release();
-  const { pool } = server.services;
-  await expect.poll(() => pool.totalCount - pool.idleCount).toBe(0);
+  await expect.poll(connectionsInUse).toBe(0);
   expect(await allDataOf(admin)).toHaveProperty(['Contents.xlsx']);
+});
+
+test('a download that nobody reads is dropped, with its transaction', async () => {
+  const { admin } = await server.company();
+  // Larger than what a stream holds unread.
+  vi.spyOn(ExcelWorkbook.prototype, 'finish').mockResolvedValue([Buffer.alloc(1e6)]);
+  const { setTimeout } = globalThis;
+  vi.spyOn(globalThis, 'setTimeout').mockImplementation((run, wait, ...more) =>
+    setTimeout(run, wait === 2 * MINUTE ? 50 : wait, ...more),
+  );
+  onTestFinished(() => vi.restoreAllMocks());
+
+  const request = { name: 'exports/all', body: {}, token: await admin.token(), language: 'en' };
+  const { body } = (await server.pipeline.run(request)).output;
+  await expect.poll(() => body.destroyed).toBe(true);
+  await expect.poll(connectionsInUse).toBe(0);
 });

@@ -12,6 +12,8 @@ const MAX_AT_ONCE = 2;
 /** A client that takes longer over one piece is dropped, since its snapshot keeps old rows from being vacuumed. */
 const LONGEST_PAUSE = 2 * MINUTE;
 const PIECE_BYTES = 256 * 1024;
+/** In a file that says it is from DOS, `unzip` misreads Vietnamese names. */
+const MADE_ON_UNIX = { os: 3, attrs: 0o644 << 16 };
 
 const tooManyAtOnce = msg(
   'Máy chủ đang xuất toàn bộ dữ liệu cho người khác. Hãy thử lại sau ít phút.',
@@ -27,7 +29,7 @@ async function* zipped(entries: AsyncIterable<Entry>): AsyncGenerator<Uint8Array
     chunks.push(chunk);
   });
   for await (const { name, body } of entries) {
-    const file = new ZipPassThrough(name);
+    const file = Object.assign(new ZipPassThrough(name), MADE_ON_UNIX);
     archive.add(file);
     for await (const piece of body) file.push(piece);
     file.push(new Uint8Array(), true);
