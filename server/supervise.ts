@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 
 const RESTART_MS = 1000;
 /** Unless a threshold is set, glibc raises its own as large buffers are freed, and from then on keeps their memory. */
-const ALLOCATOR = { MALLOC_TRIM_THRESHOLD_: 2 * 1024 * 1024 };
+export const ALLOCATOR = { MALLOC_TRIM_THRESHOLD_: 2 * 1024 * 1024 };
 
 /** Keeps this many server processes running, and gives their address once all are listening. */
 export async function supervise(count: number, log: Logger): Promise<string> {

@@ -2,6 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
 import { World } from '../../../e2e/world';
 import { dropDatabase } from '../../dev/databases';
+import { ALLOCATOR } from '../../supervise';
 import { newTestDatabase } from '../support/databases';
 import { loopbackSmtp, startProduction } from '../support/production-server';
 import { workbook } from './files';
@@ -25,7 +26,7 @@ const files = {
 };
 
 const [databaseUrl, smtp] = [await newTestDatabase(), await loopbackSmtp()];
-const server = await startProduction({ DATABASE_URL: databaseUrl, SMTP_URL: smtp.url });
+const server = await startProduction({ DATABASE_URL: databaseUrl, SMTP_URL: smtp.url, ...ALLOCATOR });
 try {
   const { admin } = await Object.assign(new World(server.address), { codeFor: smtp.codeFor }).company();
   async function post(path, body, type = 'application/json') {

@@ -30,6 +30,9 @@ export function foldsToWords(columns: string[], search?: string) {
 export const isOneOf = (column: string, ids: string[]) =>
   sql<boolean>`${sql.ref(column)} in (select unnest(${ids}::uuid[]))`;
 
+/** The planner cannot see into `coalesce`. So it expects many matches, and walks the list instead of sorting them. */
+export const walkedFor = (matches: RawBuilder<unknown>) => sql<boolean>`coalesce(${matches}, false)`;
+
 const TRIGRAM = 3;
 
 /** A word's runs of three characters. It has none if it is shorter. */
@@ -78,8 +81,7 @@ export async function indexedSearch(
   if (!words.length) return { matches: sql`true` };
   const holds = holdsWords(`${table}.searchText`, search);
   const matches = alsoIds.length ? sql`${holds} or ${sql.ref(`${table}.id`)} = any(${alsoIds}::uuid[])` : holds;
-  // The planner cannot see into `coalesce`. So it expects many matches, and walks the list instead of sorting them.
-  const walked = { matches: sql<boolean>`coalesce(${matches}, false)` };
+  const walked = { matches: walkedFor(matches) };
   if ((tableLengths.get(table) ?? Infinity) <= walkedUpTo) return walked;
 
   const trigrams = unique(words.flatMap(trigramsOf));

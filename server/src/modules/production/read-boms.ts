@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { CompanyCtx } from '../../kernel/context';
 import { pageOfRows } from '../../kernel/db/page';
 import { anyOf } from '../../kernel/db/rows';
-import { holdsWords, indexedSearch } from '../../kernel/db/search';
+import { holdsWords, indexedSearch, walkedFor } from '../../kernel/db/search';
 import type { UseCase } from '../../kernel/handlers';
 import { availableSql, itemNameColumns } from '../inventory/read-items';
 import { unitCostOf } from './components';
@@ -38,7 +38,7 @@ export const listBoms: UseCase<'boms/list'> = async (ctx, { productItemId, archi
   const { ids } = await indexedSearch(ctx.db, 'items', search);
   const boms = bomsOf(ctx)
     .where((eb) => eb.and({ productItemId, 'boms.archived': archived }))
-    .where((eb) => (ids ? eb('productItemId', '=', anyOf(ids)) : holdsWords('boms.searchText', search)));
+    .where((eb) => (ids ? eb('productItemId', '=', anyOf(ids)) : walkedFor(holdsWords('boms.searchText', search))));
   return pageOfRows(boms, page, { by: ['boms.itemName', 'boms.id'] });
 };
 
