@@ -6,7 +6,7 @@ import { indexedSearch } from '../../kernel/db/search';
 import type { UseCase } from '../../kernel/handlers';
 import { totalsOf } from '../ledger/totals';
 import { itemNameColumns } from './read-items';
-import { warehouseFlows } from './warehouse-flows';
+import { itemsOfWarehouse, warehouseFlows } from './warehouse-flows';
 import { getWarehouse } from './warehouses';
 
 const FIRST_DAY = '1899-12-01';
@@ -26,8 +26,9 @@ function stages(balance: string, intake: string) {
 export const stockReport: UseCase<'stock/report'> = async (ctx, { from, to, warehouseId, search, ...page }) => {
   const { matches } = await indexedSearch(ctx.db, 'items', search);
   if (warehouseId) {
-    await getWarehouse(ctx, { id: warehouseId });
-    return pageOfRows(warehouseFlows(ctx, warehouseId, { from, to }).where(matches), page, { by: ['items.sku'] });
+    const [held] = await Promise.all([itemsOfWarehouse(ctx, warehouseId), getWarehouse(ctx, { id: warehouseId })]);
+    const flows = warehouseFlows(ctx, warehouseId, { from, to });
+    return pageOfRows(flows.where(held.matches).where(matches), page, { by: ['items.sku'] });
   }
   const qty = stages('onHandAfter', 'totalIn');
   const value = stages('valueAfter', 'totalInValue');
