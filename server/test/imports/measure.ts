@@ -48,7 +48,7 @@ try {
       await Promise.race([setTimeout(25), working]);
     }
     waits.sort((a, b) => a - b);
-    const megabytes = Math.round(/VmHWM:\s+(\d+)/.exec(readFileSync(`/proc/${server.pid}/status`))[1] / 1024);
+    const megabytes = Math.round((/VmHWM:\s+(\d+)/.exec(readFileSync(`/proc/${server.pid}/status`))[1] * 1024) / 1e6);
     console.log(
       `${name}: ${await working}, ${seconds.toFixed(1)} s, ${megabytes} MB; others waited ${waits[waits.length >> 1]} ms, at worst ${waits.at(-1)}`,
     );

@@ -6,8 +6,9 @@ import type { Reader } from '../../../kernel/handlers';
 import { leavesOf } from './leaves';
 
 const PAGE = 200;
-/** Each may have hundreds of lines. */
-const RECORDS_AT_ONCE = 50;
+/** Records may have hundreds of lines each, so few are read at once until the last ones prove short. */
+const AT_ONCE = { few: 10, many: 50 };
+const SHORT_LINES = 20;
 
 export type Pages = AsyncIterable<unknown[]>;
 export const idOf = (record: unknown) => (record as { id: string }).id;
@@ -39,11 +40,17 @@ async function* readingAhead<Part>(parts: AsyncIterable<Part>): AsyncGenerator<P
   }
 }
 
+const isShort = (record: unknown) =>
+  Object.values(record as object).every((value) => !Array.isArray(value) || value.length <= SHORT_LINES);
+
 async function* withRecords({ readMany }: Reader, pages: Pages, getter?: QueryName) {
+  let count = getter ? AT_ONCE.few : PAGE;
   for await (const page of pages) {
     while (page.length) {
-      const rows = page.splice(0, getter ? RECORDS_AT_ONCE : PAGE);
-      yield { rows, records: getter ? await readMany(getter, rows.map(idOf)) : rows };
+      const rows = page.splice(0, count);
+      const records = getter ? await readMany(getter, rows.map(idOf)) : rows;
+      if (getter) count = records.every(isShort) ? AT_ONCE.many : AT_ONCE.few;
+      yield { rows, records };
     }
   }
 }
