@@ -18,7 +18,10 @@ create table locations (
   constraint locations_code unique (company_id, warehouse_id, code),
   foreign key (company_id, warehouse_id) references warehouses
 );
-create index locations_in_order on locations (company_id, seq) include (id);
+-- Servers remember each location's warehouse.
+create trigger stays before delete on locations execute function refuse_change();
+create trigger stays_put before update on locations
+for each row when (old.warehouse_id <> new.warehouse_id) execute function refuse_change();
 create trigger mark_changed before update on locations for each row execute function mark_changed();
 
 create table items (

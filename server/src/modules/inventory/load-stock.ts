@@ -59,19 +59,3 @@ export async function loadLots(ctx: Ctx, lines: readonly NamedStock[], at: strin
   });
   return lots.sort((a, b) => (a.id < b.id ? -1 : 1));
 }
-
-const wantedLocations = prebuilt(({ db }, { ids, itemIds }: Blanks<Record<'ids' | 'itemIds', string[]>>) => {
-  const ofLots = db.selectFrom('stockLots').select('locationId').where('itemId', '=', anyOf(itemIds));
-  const first = db.selectFrom('locations').select('id').orderBy('seq').limit(sql.lit(1));
-  return db
-    .selectFrom('locations')
-    .select(['id', 'warehouseId', 'seq'])
-    .where('id', '=', anyOf(sql<string[]>`${ids}::uuid[] || array${ofLots} || ${first}`));
-});
-
-/** The company's first location, then those of the lines and of their items' lots. A warehouse may have thousands. */
-export async function loadLocations(ctx: Ctx, lines: readonly NamedStock[]) {
-  const ids = [...named(lines, 'locationId'), ...named(lines, 'toLocationId')];
-  const locations = await wantedLocations(ctx, { ids, itemIds: named(lines, 'itemId') });
-  return locations.sort((a, b) => a.seq - b.seq);
-}

@@ -12,7 +12,8 @@ import { newId, upsertRows } from '../../kernel/db/rows';
 import type { Tables } from '../../kernel/db/tables';
 import { postingDate } from '../ledger/post-entries';
 import { ItemLots, type Lot } from './item-lots';
-import { loadLocations, loadLots, lockItems, type NamedStock } from './load-stock';
+import { locationsWith, type Locations } from './known-locations';
+import { loadLots, lockItems, type NamedStock } from './load-stock';
 import { LotHistory } from './lot-history';
 import type { ItemRecord } from './tables';
 
@@ -44,18 +45,19 @@ export class StockBook {
     /** The day that they are posted on. A request may have waited across midnight for a rival that is dated later. */
     readonly date: string,
     readonly items: ReadonlyMap<string, StockedItem>,
-    private readonly locations: ReadonlyMap<string, { id: string; warehouseId: string }>,
+    private readonly locations: Locations,
     readonly history: LotHistory,
   ) {}
 
   static async open(ctx: Ctx, lines: readonly NamedStock[], happenedAt = ctx.now): Promise<StockBook> {
     const at = happenedAt < ctx.now ? happenedAt : ctx.now;
-    const [items, lots, locations] = await Promise.all([
+    const [items, lots] = await Promise.all([
       lockItems(ctx, unique(lines.map((line) => line.itemId))),
       // After the locks, or the balances could be those from before a rival's commit.
       loadLots(ctx, lines, at),
-      loadLocations(ctx, lines),
     ]);
+    const named = lines.flatMap((line) => [line.locationId, line.toLocationId]);
+    const locations = await locationsWith(ctx, [...named, ...lots.map((lot) => lot.locationId)]);
     const history = new LotHistory(ctx, at);
     await history.load(lots.filter((lot) => lot.countedAt && lot.countedAt > at));
     const lotsByItem = groupBy(lots, (lot) => lot.itemId);
@@ -65,7 +67,7 @@ export class StockBook {
       ...item,
     }));
     const date = postingDate(ctx, latestOf(ctx.today, ...unique(items.flatMap((item) => item.lastMoved ?? []))));
-    return new StockBook(ctx, at, date, indexById(stocked), indexById(locations), history);
+    return new StockBook(ctx, at, date, indexById(stocked), locations, history);
   }
 
   item(id: string): StockedItem {
