@@ -17,14 +17,19 @@ export const blamingCursor = <Rows>(cursor: string | null | undefined, reading: 
     throw cursor && error instanceof pg.DatabaseError && error.code?.startsWith('22') ? brokenCursor() : error;
   });
 
-/**
- * One page in the order of `by`: columns that are never null, the last of which is unique.
- * It seeks to the cursor, so the thousandth page costs what the first does.
- */
+interface Order<Column, Row> {
+  /** Columns that are never null, the last of which is unique. */
+  by: readonly Column[];
+  descending?: boolean;
+  /** Where each row holds those columns' exact values, which spares reading them twice. A time loses its microseconds. */
+  keys?: readonly (keyof Row)[];
+}
+
+/** It seeks to the cursor, so the thousandth page costs what the first does. */
 export async function pageOfRows<DB, Table extends keyof DB, Row>(
   query: SelectQueryBuilder<DB, Table, Row>,
   { cursor, limit = DEFAULT_LIMIT }: { cursor?: string | null; limit?: number },
-  { by, descending }: { by: readonly StringReference<DB, Table>[]; descending?: boolean },
+  { by, descending, keys }: Order<StringReference<DB, Table>, NoInfer<Row>>,
 ): Promise<Page<Row>> {
   const columns = by.map((column) => sql.ref(column));
   let page = query;
@@ -36,18 +41,14 @@ export async function pageOfRows<DB, Table extends keyof DB, Row>(
   }
 
   const position = sql<string[]>`array[${sql.join(columns.map((column) => sql`${column}::text`))}]`;
-  const rows = (await blamingCursor(
-    cursor,
-    page
-      // As a subquery it is worked out after any sorting, for the page's rows alone.
-      .select(sql<string>`(select to_json(${position})::text)`.as('pagePosition'))
-      // As a parameter it would have each page planned afresh. Rounded, it makes few different statements.
-      .limit(sql.lit(Math.ceil(limit / 25) * 25 + 1))
-      .execute(),
-  )) as (Row & { pagePosition: string })[];
+  // As a subquery it is worked out after any sorting, for the page's rows alone.
+  if (!keys) page = page.select(sql<string>`(select to_json(${position})::text)`.as('pagePosition'));
+  // As a parameter the limit would have each page planned afresh. Rounded, it makes few different statements.
+  const reading = page.limit(sql.lit(Math.ceil(limit / 25) * 25 + 1)).execute();
+  const rows = (await blamingCursor(cursor, reading)) as (Row & { pagePosition: string })[];
 
   const last = rows.length > limit ? rows[limit - 1] : undefined;
-  const nextCursor =
-    last && Buffer.from((JSON.parse(last.pagePosition) as string[]).join(SEPARATOR)).toString('base64url');
-  return { rows: rows.slice(0, limit), nextCursor: nextCursor ?? null };
+  const values = last && (keys?.map((key) => last[key]) ?? (JSON.parse(last.pagePosition) as string[]));
+  const nextCursor = values ? Buffer.from(values.join(SEPARATOR)).toString('base64url') : null;
+  return { rows: rows.slice(0, limit), nextCursor };
 }

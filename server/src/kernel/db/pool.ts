@@ -4,11 +4,18 @@ import pg from 'pg';
 const { builtins, getTypeParser } = pg.types;
 const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
 
+function withoutTrailingZeros(text: string): string {
+  const point = text.indexOf('.');
+  let end = text.length;
+  while (point >= 0 && text[end - 1] === '0') end--;
+  return text.slice(0, end === point + 1 ? point : end);
+}
+
 /** Values arrive in their wire form. pg's own `date` is local midnight, which is the day before in JSON. */
 const types = new pg.TypeOverrides();
 types.setTypeParser(builtins.DATE, (text) => text);
 types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
-types.setTypeParser(builtins.NUMERIC, (text) => (text.includes('.') ? text.replace(/\.?0+$/, '') : text));
+types.setTypeParser(builtins.NUMERIC, withoutTrailingZeros);
 types.setTypeParser(builtins.INT8, (text) => {
   if (!Number.isSafeInteger(Number(text))) throw overLimit();
   return Number(text);

@@ -54,10 +54,10 @@ const WALKED_UP_TO = 10_000;
 
 /** Each is the order of an index. */
 const orders = {
-  name: ['sortedBy', 'listed.id'],
-  sku: ['sortedBy'],
-  price: ['sortedBy', 'listed.id'],
-  onHand: ['onHand', 'itemStock.itemId'],
+  name: { by: ['sortedBy', 'listed.id'], keys: ['name', 'id'] },
+  sku: { by: ['sortedBy'], keys: ['sku'] },
+  price: { by: ['sortedBy', 'listed.id'], keys: ['price', 'id'] },
+  onHand: { by: ['onHand', 'itemStock.itemId'], keys: ['onHand', 'id'] },
 } as const;
 
 export const listItems: UseCase<'items/list'> = async (
@@ -84,8 +84,8 @@ export const listItems: UseCase<'items/list'> = async (
     .where(matches);
   const items = itemsOf(ctx).innerJoin(listed.as('listed'), 'listed.id', 'items.id');
   const shown = await pageOfRows(lowStock ? items.where(sql<boolean>`low`) : items, page, {
-    by: orders[sort],
     descending,
+    ...orders[sort],
   });
   const stockChoosesRows = lowStock || sort === 'onHand';
   const ids = shown.rows.map((item) => item.id);
