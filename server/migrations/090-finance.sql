@@ -173,7 +173,10 @@ create function open_purchase_of_voucher() returns trigger language plpgsql as $
 declare
   receipt_id uuid := case when new.purpose = 'purchase' then coalesce(new.reverses_id, new.id) else new.source_id end;
 begin
-  if new.purpose = 'supplierReturn' and new.reverses_id is not null then
+  if receipt_id = new.id then
+    insert into open_purchases values (new.company_id, new.id, new.party_id, new.date);
+    return null;
+  elsif new.purpose = 'supplierReturn' and new.reverses_id is not null then
     select source_id into receipt_id from stock_vouchers where company_id = new.company_id and id = new.reverses_id;
   end if;
   insert into open_purchases

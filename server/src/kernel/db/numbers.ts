@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { prebuilt, type Blanks } from './prebuilt';
 import type { Db } from './tables';
 
 /** A new kind needs a migration that makes its sequence for the companies that exist. */
@@ -37,6 +38,10 @@ export async function nextNumbers(db: Db, kind: NumberedKind, count: number): Pr
   return rows.map((row) => row.number);
 }
 
+const oneNumber = prebuilt(({ db }, { prefix }: Blanks<{ prefix: string }>) =>
+  db.selectNoFrom(sql<string>`next_number(${prefix})`.as('number')),
+);
+
 /** A readable number such as `SO-00042`. A document that is then refused leaves a gap. */
 export const nextNumber = async (db: Db, kind: NumberedKind): Promise<string> =>
-  (await nextNumbers(db, kind, 1)).join();
+  (await oneNumber({ db }, { prefix: prefixes[kind] }))[0]?.number ?? '';
