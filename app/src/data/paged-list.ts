@@ -39,7 +39,8 @@ export class PagedList<Name extends ListName> {
       initialPageParam: null as Cursor,
       queryFn: async ({ pageParam: cursor }: { pageParam: Cursor }) => {
         const index = this.held.pageParams.indexOf(cursor);
-        const kept = this.isNearView(index) ? undefined : this.held.pages[index];
+        const kept =
+          this.isNearView(index) || (index === 0 && this.hasChangedSource) ? undefined : this.held.pages[index];
         const input = { ...this.input, cursor } as Input<Name>;
         return kept ?? ((await this.client.read(this.name, input)) as Page<RowOf<Name>>);
       },
@@ -55,9 +56,10 @@ export class PagedList<Name extends ListName> {
     this.inView = { first, last };
   }
 
-  /** Call it before asking for the next page. */
-  reachEnd(): void {
+  async loadMore(query: Record<'fetchNextPage' | 'refetch', () => Promise<{ isError: boolean }>>): Promise<void> {
     this.inView.last = Math.max(this.inView.last, this.held.pages.length - 1);
+    const { isError } = await query.fetchNextPage();
+    if (isError && this.hasChangedSource && !(await query.refetch()).isError) await query.fetchNextPage();
   }
 
   /** Keeps the pages in view live, until the function that it returns is called. */
@@ -96,6 +98,12 @@ export class PagedList<Name extends ListName> {
 
   private get held() {
     return this.query?.state.data ?? { pages: [], pageParams: [null] };
+  }
+
+  /** The server and the local copy cannot go on from each other's pages, so the list is then read from its start. */
+  private get hasChangedSource() {
+    const { isOnline } = this.client.session.transport.state.getState();
+    return isLocalCursor({ cursor: this.held.pages[0]?.nextCursor }) === isOnline;
   }
 
   get isLoadingMore(): boolean {

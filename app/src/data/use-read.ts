@@ -112,9 +112,7 @@ export function useList<Name extends ListName>(name: Name, given: Input<Name> | 
     hasMore,
     showRows: (first, last) => list.showRows(first, last),
     loadMore() {
-      if (!hasMore || list.isLoadingMore) return;
-      list.reachEnd();
-      void query.fetchNextPage();
+      if (hasMore && !list.isLoadingMore) void list.loadMore(query);
     },
   };
 }

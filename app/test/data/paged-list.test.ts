@@ -7,8 +7,8 @@ import { Phone } from '../support/phone';
 const server = await testServer();
 const patiently = { timeout: 20_000 };
 
-/** "Item 10" to "Item 49", two to a page, scrolled to the end. */
-async function longList() {
+/** "Item 10" to "Item 49", two to a page, scrolled to the end or by so many pages. */
+async function longList(steps) {
   const { admin, addItem } = await server.company();
   const add = (name) => addItem({ name, sku: name });
   const items = [];
@@ -22,18 +22,15 @@ async function longList() {
   const close = observer.subscribe(() => {});
   const pages = () => queries.getQueryData(list.queryKey).pages;
   const names = () => pages().flatMap((page) => page.rows.map((row) => row.name));
-  async function scrollToEnd() {
-    while (pages().at(-1).nextCursor) {
-      list.reachEnd();
-      await observer.fetchNextPage();
-    }
+  async function scrollToEnd(steps = 30) {
+    for (let step = 0; step < steps && pages().at(-1).nextCursor; step += 1) await list.loadMore(observer);
   }
   await observer.refetch({ cancelRefetch: false });
-  await scrollToEnd();
+  await scrollToEnd(steps);
   phone.requests.length = 0;
   const pagesRead = () => phone.requests.filter((name) => name === 'items/list').length;
   const rename = (index, name) => admin.call('items/save', { id: items[index].id, name });
-  return { list, observer, close, names, scrollToEnd, pagesRead, add, rename };
+  return { phone, list, observer, close, names, scrollToEnd, pagesRead, add, rename };
 }
 
 test('reading a long list again reads only the pages around the view, and keeps the rest', async () => {
@@ -71,6 +68,23 @@ test('a new row in the middle shifts the pages below it without losing or repeat
 
   await scrollToEnd();
   expect(names()).toEqual(expected);
+});
+
+test('a list that loses the network half way down goes on from the local copy, and later from the server', async () => {
+  const { phone, list, observer, names, scrollToEnd, rename } = await longList(10);
+  await phone.client.copy.sync();
+  list.showRows(20, 21);
+  phone.device.setOffline(true);
+  await scrollToEnd();
+  expect(names()).toEqual(Array.from({ length: 40 }, (_, index) => `Item ${index + 10}`));
+
+  await phone.reconnect();
+  await phone.client.read('me/get', {});
+  await observer.refetch();
+  list.showRows(38, 39);
+  onTestFinished(list.follow());
+  await rename(39, 'Item 49 renamed');
+  await expect.poll(() => names()[39], patiently).toBe('Item 49 renamed');
 });
 
 test('a closed list keeps only its first pages', async () => {
