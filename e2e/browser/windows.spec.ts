@@ -86,3 +86,15 @@ test('a link that is pressed twice within a frame opens its screen once', async 
   await app.tap('Back');
   await app.see('Audit trail');
 });
+
+test('the Tab key stays out of the tab bar while a screen covers it', async ({ app, page, world }) => {
+  await world.signIn(app, (await world.company()).admin);
+  for (const label of ['More', 'Customers']) await app.tap(label);
+  await page.getByRole('button', { name: 'Back' }).focus();
+  await page.keyboard.press('Shift+Tab');
+  await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+
+  await app.tap('Back');
+  await page.getByRole('tab', { name: 'Home' }).press('Enter');
+  await app.see('Hello');
+});

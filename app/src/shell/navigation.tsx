@@ -1,4 +1,4 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -46,6 +46,7 @@ const stackOptions = { headerShown: false, presentation: keepsLayout ? 'transpar
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   covered: (keepsLayout ? { contentVisibility: 'hidden' } : {}) as ViewStyle,
+  coveredBar: (keepsLayout ? { visibility: 'hidden' } : {}) as ViewStyle,
 });
 
 function RouteScreen({ route: { name, params } }: { route: RouteProp<ParamListBase> }) {
@@ -63,10 +64,22 @@ function RouteScreen({ route: { name, params } }: { route: RouteProp<ParamListBa
   );
 }
 
+/** The bar lies outside every screen, so it would still take the keyboard's focus from under one. */
+function CoverableTabBar(props: BottomTabBarProps) {
+  return (
+    <View style={!useIsFocused() && styles.coveredBar}>
+      <TabBar {...props} />
+    </View>
+  );
+}
+
 function TabScreens() {
   const { hasSidebar } = useLayout();
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => !hasSidebar && <TabBar {...props} />}>
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => !hasSidebar && <CoverableTabBar {...props} />}
+    >
       {tabScreens.map(({ name }) => (
         <Tabs.Screen key={name} name={name} component={RouteScreen} />
       ))}
