@@ -73,7 +73,9 @@ export default [
 
       for (const label of ['Back', 'My requests']) await app.tap(label);
       await app.see('12 days');
-      for (const label of ['Back', 'Home', 'To deliver', 'Quán Mộc', 'Deliver']) await app.tap(label);
+      for (const label of ['New request', 'Leave']) await app.tap(label);
+      await app.see('Annual leave left after this');
+      for (const label of ['Back', 'Back', 'Home', 'To deliver', 'Quán Mộc', 'Deliver']) await app.tap(label);
       await app.see('3 kg to deliver');
     },
   },
