@@ -168,6 +168,7 @@ export function ListScreen<Name extends ListName>({
           </View>
           <DataList
             items={list.data ?? []}
+            question={list.asked?.input}
             columns={present(columns).filter((column) => !paneLink || (column.as !== 'text' && column.as !== 'number'))}
             {...{ keyOf, wrapRow, isTable, selectedKey, sorting }}
             pressOf={open && pressOf}

@@ -60,6 +60,7 @@ export function Picker<Name extends ListName>({
       </Stack>
       <DataList
         items={rows.data ?? []}
+        question={search}
         columns={present(columns)}
         keyOf={keyOf}
         pressOf={(row) => ({ onPress: closingThen(() => onPick(row)) })}

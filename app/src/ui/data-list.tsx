@@ -74,6 +74,8 @@ const SteadyPlace = memo(Place) as typeof Place;
 export interface DataListProps<Item> extends ListRowProps<Item> {
   items: readonly Item[];
   keyOf: (item: Item) => string;
+  /** What the rows answer, such as a search and an order. When it changes, the list returns to its top. */
+  question?: unknown;
   selectedKey?: string;
   sorting?: Sorting;
   onSort?: (sorting: Sorting) => void;
@@ -91,6 +93,7 @@ export function DataList<Item>({
   pressOf,
   wrapRow,
   isTable,
+  question,
   selectedKey,
   sorting,
   onSort,
@@ -102,6 +105,12 @@ export function DataList<Item>({
 }: DataListProps<Item>) {
   const styles = useStyles();
   const { steady, touches } = useSteadyItems(items);
+  const list = useRef<FlatList<Item>>(null);
+  const answered = useRef(question);
+  useEffect(() => {
+    if (answered.current !== question) list.current?.scrollToOffset({ offset: 0, animated: false });
+    answered.current = question;
+  }, [question]);
 
   const renderItem = useCallback(
     ({ item, index }: { item: Item; index: number }) => {
@@ -137,6 +146,7 @@ export function DataList<Item>({
         </View>
       )}
       <FlatList
+        ref={list}
         data={steady}
         keyExtractor={keyOf}
         renderItem={renderItem}
