@@ -45,7 +45,7 @@ function Tab({
       style={styles.tab}
     >
       <Icon glyph={icon} color={color} size={24} />
-      <Txt kind="badge" color={color} align="center">
+      <Txt isConfined kind="badge" color={color} align="center">
         {label}
       </Txt>
       <View style={styles.count}>

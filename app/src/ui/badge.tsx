@@ -63,7 +63,7 @@ export function CountBadge({ count }: { count?: number }) {
   if (!count) return null;
   return (
     <View style={styles.count}>
-      <Txt kind="badge" color="surface" align="center" lines={1}>
+      <Txt isConfined kind="badge" color="surface" align="center" lines={1}>
         {count > 99 ? '99+' : String(count)}
       </Txt>
     </View>

@@ -4,7 +4,7 @@ import { Badge, type Status } from './badge';
 import { Divider } from './group';
 import { IconTile, type Glyph } from './icon';
 import { useT, type Label } from './language';
-import { size, space, themed, type Tone } from './theme';
+import { size, space, themed, useLayout, type Tone } from './theme';
 import { Touchable, type Press } from './touchable';
 import { Txt } from './txt';
 
@@ -19,6 +19,7 @@ const useStyles = themed((colors) => ({
   },
   lead: { flex: 1, minWidth: 0 },
   end: { alignItems: 'flex-end', gap: space(1), maxWidth: '50%' },
+  below: { alignItems: 'flex-start', gap: space(1), marginTop: space(1) },
   factLabel: { flexGrow: 1 },
   factValue: { maxWidth: '62%', flexShrink: 0 },
   // Two borders of one view. An icon is four views, which adds up in a list.
@@ -47,6 +48,9 @@ function Frame({ children, hasChevron = true, ...press }: Press & { children: Re
   );
 }
 
+/** In large text an amount needs the row's whole width. */
+const useIsStacked = () => useLayout().fontScale >= 1.3;
+
 export interface RowProps extends Press {
   title: Label;
   detail?: Label | null;
@@ -64,6 +68,17 @@ export interface RowProps extends Press {
 export function Row({ title, detail, figure, status, icon, iconTone, end, isUnclipped, ...press }: RowProps) {
   const t = useT();
   const styles = useStyles();
+  const isStacked = useIsStacked();
+  const standing = (figure !== undefined || status) && (
+    <View style={isStacked ? styles.below : styles.end}>
+      {figure !== undefined && (
+        <Txt kind="strong" align={isStacked ? undefined : 'right'}>
+          {figure}
+        </Txt>
+      )}
+      {status && <Badge {...status} />}
+    </View>
+  );
   return (
     <Frame {...press} hasChevron={end === undefined}>
       {icon && <IconTile glyph={icon} tone={iconTone} size={32} />}
@@ -74,17 +89,9 @@ export function Row({ title, detail, figure, status, icon, iconTone, end, isUncl
             {detail}
           </Txt>
         )}
+        {isStacked && standing}
       </View>
-      {(figure !== undefined || status) && (
-        <View style={styles.end}>
-          {figure !== undefined && (
-            <Txt kind="strong" align="right">
-              {figure}
-            </Txt>
-          )}
-          {status && <Badge {...status} />}
-        </View>
-      )}
+      {!isStacked && standing}
       {end}
     </Frame>
   );
@@ -100,15 +107,18 @@ interface FactProps extends Press {
 /** A label and its value. Without a value, as when a field rule hides it, there is no row. */
 export function Fact({ label, value, isStrong, tone, ...press }: FactProps) {
   const styles = useStyles();
+  const isStacked = useIsStacked();
   if (!value) return null;
-  return (
-    <Frame {...press}>
-      <Txt kind={isStrong ? 'strong' : 'body'} color={isStrong ? 'text' : 'quiet'} style={styles.factLabel}>
+  const kind = isStrong ? 'strong' : 'body';
+  const texts = (
+    <>
+      <Txt kind={kind} color={isStrong ? 'text' : 'quiet'} style={styles.factLabel}>
         {label}
       </Txt>
-      <Txt kind={isStrong ? 'strong' : 'body'} color={tone} align="right" style={styles.factValue}>
+      <Txt kind={kind} color={tone} align={isStacked ? undefined : 'right'} style={!isStacked && styles.factValue}>
         {value}
       </Txt>
-    </Frame>
+    </>
   );
+  return <Frame {...press}>{isStacked ? <View style={styles.lead}>{texts}</View> : texts}</Frame>;
 }

@@ -10,6 +10,8 @@ export interface TxtProps {
   align?: 'center' | 'right';
   lines?: number;
   isHeading?: boolean;
+  /** Its place cannot grow, so it follows the phone's text size only a little. */
+  isConfined?: boolean;
   style?: StyleProp<TextStyle>;
 }
 
@@ -23,12 +25,13 @@ const useInks = themed((colors) =>
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
 );
 
-export function Txt({ children, kind = 'body', color = 'text', align, lines, isHeading, style }: TxtProps) {
+export function Txt({ children, kind = 'body', color = 'text', align, lines, isHeading, isConfined, style }: TxtProps) {
   const styles = useStyles();
   return (
     <Text
       role={isHeading ? 'heading' : undefined}
       numberOfLines={lines}
+      maxFontSizeMultiplier={isConfined ? 1.2 : undefined}
       style={[styles.base, styles[kind], useInks()[color], align && styles[align], style]}
     >
       {translate(children, useLanguage())}
