@@ -99,4 +99,21 @@ export default [
       await app.notSee('Price');
     },
   },
+  {
+    name: 'a change of rights keeps what is being typed',
+    async run(app, world) {
+      const { admin, hire, stock } = await world.company();
+      const clerk = await hire({ modules: ['inventory'] });
+      await stock({}, 5);
+      await world.signIn(app, clerk);
+      for (const label of ['More', 'Items', 'Coffee', 'Receive']) await app.tap(label);
+      await app.type('Quantity', '37');
+      await app.see('Unit cost');
+
+      const fieldRules = [{ entity: 'Item', field: 'cost', access: 'hidden' }];
+      await admin.call('roles/save', { id: clerk.roleId, fieldRules });
+      await app.notSee('Unit cost');
+      await app.see('Receive 37');
+    },
+  },
 ] satisfies Scenario[];

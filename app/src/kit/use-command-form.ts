@@ -17,6 +17,7 @@ import type { Written } from '../data/outbox';
 import { ApiError } from '../data/transport';
 import { useClient, useMember } from '../data/use-client';
 import { useLanguage, words, type Label } from '../ui/language';
+import { changesTo, useCarriedInput } from './use-carried-input';
 import { confirmFlagOf, problemOf, useSend } from './use-command';
 import { HereContext } from './use-go';
 
@@ -100,14 +101,13 @@ export function useCommandForm<Name extends CommandName>(name: Name, options: Op
     resolver: (values, ...rest) => validate(withoutEmpties(schema, values) as Values, ...rest),
   });
 
+  useCarriedInput(form, name, initial);
+
   /** Sending only what changed keeps a colleague's edit of another field. */
   function toSend(values: Values): Values {
     const allowed = project(schema, values, (tag) => inputAccess(fieldRules, tag) === 'write');
     if (!name.endsWith('/save') || !initial.id) return allowed;
-    const changed = Object.entries(allowed).filter(
-      ([key, value]) => JSON.stringify(value) !== JSON.stringify(initial[key]),
-    );
-    return { ...Object.fromEntries(changed), id: initial.id } as Values;
+    return { ...changesTo(initial, allowed), id: initial.id } as Values;
   }
 
   async function deliver(values: Values, confirmed: object) {
