@@ -98,3 +98,15 @@ test('the Tab key stays out of the tab bar while a screen covers it', async ({ a
   await page.getByRole('tab', { name: 'Home' }).press('Enter');
   await app.see('Hello');
 });
+
+test('the second half of a double tap does not press what the first one opened', async ({ page, app, world }) => {
+  const { admin, stock } = await world.company();
+  await stock({}, 1);
+  await world.signIn(app, admin);
+  for (const label of ['More', 'Items']) await app.tap(label);
+  await page.getByText('Coffee').hover();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await app.tap('Low stock');
+  await app.see('Nothing matches');
+});

@@ -36,14 +36,23 @@ const useStyles = themed((colors) => ({
   faded: { opacity: 0.7 },
 }));
 
+let hasLastPressLed = false;
+
 export function Touchable({ style, fades, onPress, href, leads = href !== undefined, ...props }: Props) {
   const styles = useStyles();
   const isWaiting = useRef(false);
 
   function press(event?: GestureResponderEvent) {
-    const { ctrlKey, metaKey } = (event ?? {}) as { ctrlKey?: boolean; metaKey?: boolean };
+    const {
+      ctrlKey,
+      metaKey,
+      detail: clicks,
+    } = (event ?? {}) as { ctrlKey?: boolean; metaKey?: boolean; detail?: number };
     if (href && (ctrlKey || metaKey)) return;
     if (href) event?.preventDefault?.();
+    // The second half of a double tap would land on whatever the first one brought up.
+    if (clicks === 2 && hasLastPressLed) return;
+    hasLastPressLed = leads;
     if (!leads) return onPress?.();
     if (isWaiting.current) return;
     isWaiting.current = true;
