@@ -17,6 +17,7 @@ export const UnsavedContext = createContext<RefObject<(() => boolean) | undefine
 export const leave = {
   title: msg('Bỏ những gì đã nhập?', 'Discard what you entered?'),
   yes: msg('Bỏ và thoát', 'Discard and leave'),
+  no: msg('Nhập tiếp', 'Keep editing'),
   isDangerous: true,
 };
 

@@ -13,6 +13,7 @@ export interface Question {
   detail?: Label;
   /** Says what going ahead does. */
   yes: Label;
+  no?: Label;
   isDangerous?: boolean;
 }
 
@@ -65,7 +66,7 @@ export function PromptsProvider({ children }: { children: ReactNode }) {
                 label={question.yes}
                 onPress={() => answer(true)}
               />
-              <Button kind="plain" label={words.back} onPress={() => answer(false)} />
+              <Button kind="plain" label={question.no ?? words.back} onPress={() => answer(false)} />
             </Stack>
           </Sheet>
         )}
