@@ -57,6 +57,8 @@ interface Props<Name extends ListName, Item>
   hasSearch?: boolean;
   /** False where the screen has a fuller export of its own. */
   hasExport?: boolean;
+  /** Names the exported file, where the title leaves out a filter. */
+  exportTitle?: ScreenProps['title'];
   /** Queued commands whose unsent entries belong at the top. */
   pending?: readonly QueuedName[];
   header?: ReactNode;
@@ -77,6 +79,7 @@ export function ListScreen<Name extends ListName>({
   isFiltered,
   hasSearch = true,
   hasExport = true,
+  exportTitle,
   tools = [],
   pending = [],
   header,
@@ -91,7 +94,7 @@ export function ListScreen<Name extends ListName>({
   const [search, setSearch] = useState<string>();
   const [sorting, setSorting] = useState<Sorting>();
   const list = useList(name, { ...input, ...sorting, search } as Input<Name>);
-  const exportTool = useExportTool(list.asked, screen.title);
+  const exportTool = useExportTool(list.asked, exportTitle ?? screen.title);
   const importTool = useImportTool(name);
   const hasPending = usePendingWrites(pending).length > 0;
 

@@ -136,3 +136,9 @@ test('an administrator downloads all data, with attachments and without secrets'
   const pushToken = tour.manager.id;
   for (const secret of [pushToken, tour.admin.sessionId]) expect(everything).not.toContain(secret);
 });
+
+test('one warehouse’s stock report has no columns for values', async () => {
+  const [{ id: warehouseId }] = await rowsOf(tour.admin, 'warehouses/list');
+  const [[headings]] = sheetsOf(await exported(tour.admin, 'stock/report', { ...tour.month, warehouseId }));
+  expect(headings.slice(3)).toEqual(['Opening quantity', 'Quantity in', 'Quantity out', 'Closing quantity']);
+});

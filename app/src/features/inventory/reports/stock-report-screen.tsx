@@ -21,6 +21,7 @@ import { useFormat } from '../../../kit/use-format';
 import { useGo } from '../../../kit/use-go';
 import type { Column, ColumnList } from '../../../ui/columns';
 import { Chips } from '../../../ui/inputs/choices';
+import { joined } from '../../../ui/language';
 import { Inline } from '../../../ui/layout';
 import { space, useLayout } from '../../../ui/theme';
 import { Tile, Tiles } from '../../../ui/tile';
@@ -59,9 +60,14 @@ function useReportColumns(hasValues: boolean): ColumnList<StockReportRow> {
   return [name, ...figures];
 }
 
-function WarehouseChoice({ chosen = 'all' }: { chosen?: string }) {
+function WarehouseChoice({
+  warehouses,
+  chosen = 'all',
+}: {
+  warehouses: { id: string; name: string }[];
+  chosen?: string;
+}) {
   const go = useGo();
-  const warehouses = useRead('warehouses/list', { limit: 200 }).data?.rows ?? [];
   if (warehouses.length < 2) return null;
   return (
     <Chips<string>
@@ -78,6 +84,7 @@ export default function StockReportScreen(params: PropsOf<typeof routes.report>)
   const period = usePeriod(params);
   const pdf = useDownload('stock/reportPdf');
   const { warehouseId } = params;
+  const warehouses = useRead('warehouses/list', { limit: 200 }).data?.rows ?? [];
   const scope = { ...period, warehouseId };
   const hasValues = useMember().sees(itemFields.cost) && !warehouseId;
   const totals = useRead('stock/reportTotals', hasValues ? period : undefined).data;
@@ -86,12 +93,13 @@ export default function StockReportScreen(params: PropsOf<typeof routes.report>)
       name="stock/report"
       input={scope}
       title={stockReportLabel}
+      exportTitle={joined(stockReportLabel, warehouses.find(({ id }) => id === warehouseId)?.name)}
       subtitle={periodText(period)}
       tools={[{ label: m.print, icon: Printer, isBusy: pdf.isBusy, onPress: () => pdf.run(scope) }]}
       filters={
         <Inline wrap style={{ columnGap: space(6) }}>
           <PeriodPicker period={period} />
-          <WarehouseChoice chosen={warehouseId} />
+          <WarehouseChoice warehouses={warehouses} chosen={warehouseId} />
         </Inline>
       }
       header={

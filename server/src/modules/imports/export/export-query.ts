@@ -20,11 +20,13 @@ const m = {
   ),
 };
 
-async function listWorkbook(reader: Reader, fileName: string, list: ListName, input: object) {
+async function listWorkbook(reader: Reader, fileName: string, list: ListName, input: Record<string, unknown>) {
   // A BOM is its lines, which its list leaves out.
   const getter = list === 'boms/list' ? 'boms/get' : undefined;
   const source = getter ?? list;
-  const { headings, rowsOf } = tableOf(reader, recordLeaves(source), layouts[source] ?? {});
+  const layout = layouts[source] ?? {};
+  const omit = [...(layout.omit ?? []), ...(layout.lacks?.(input) ?? [])];
+  const { headings, rowsOf } = tableOf(reader, recordLeaves(source), { ...layout, omit });
   const sheet = new LongSheet(reader, { name: operationOf(list).title[reader.language], headings });
   let count = 0;
   for await (const { records } of recordsOf(reader, pagesOf(reader, list, input), getter)) {

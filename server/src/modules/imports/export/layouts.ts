@@ -1,4 +1,5 @@
 import type { QueryName, RowOf } from '@erp/domain/contract';
+import { stockTotals } from '@erp/domain/inventory/stock-report';
 import { msg } from '@erp/domain/core/text';
 import { paymentTitle, type PaymentRow } from '@erp/domain/finance/payments';
 import { categoryLabel } from '@erp/domain/ledger/categories';
@@ -88,6 +89,7 @@ export const layouts: Partial<Record<QueryName, Layout>> = {
   'exports/stockLots': lots,
   'stock/card': { lead: ['date', 'number', 'purpose'] },
   'stock/report': {
+    lacks: ({ warehouseId }) => (warehouseId ? Object.keys(stockTotals.shape) : []),
     lead: [
       'sku',
       'itemName',

@@ -12,6 +12,8 @@ export interface Layout {
   lead?: string[];
   only?: true;
   omit?: string[];
+  /** For a list: what its answers lack when it is asked this. */
+  lacks?: (input: Record<string, unknown>) => string[];
   headings?: Record<string, Text>;
   words?: Record<string, (value: never, record: never) => Text | string | undefined>;
   /** An array in each record that gets a row for each of its own. */
