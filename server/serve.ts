@@ -42,7 +42,7 @@ export async function serve(settings: ProductionSettings, log: Logger): Promise<
   await addWebApp(server.http, fileURLToPath(new URL('dist', import.meta.resolve('@erp/app/package.json'))));
   const address = await server.http.listen({ host: settings.HOST, port: settings.PORT });
   server.jobs.start();
-  const stopAnalysing = keepStatisticsFresh(server.services);
+  const stopAnalysing = keepStatisticsFresh(server.services, ['items']);
 
   let isStopping = false;
   async function stop(exitCode: number) {
