@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { useT, type Label } from './language';
 import { Inline } from './layout';
@@ -14,6 +14,8 @@ const useStyles = themed((colors) => ({
     flexShrink: 1,
     gap: space(1),
     padding: space(4),
+    // Room for billions on half a phone.
+    paddingRight: space(1.5),
     borderRadius: radius.group,
     backgroundColor: colors.surface,
   },
@@ -36,9 +38,9 @@ interface Props extends Press {
 /** One figure, which opens the records behind it. */
 export function Tile({ label, figure = '–', detail, icon, tone, ...press }: Props) {
   const styles = useStyles();
-  const { hasSidebar } = useLayout();
+  const { hasSidebar, fontScale } = useLayout();
   // Larger text gets fewer tiles to a row, down to one.
-  const fontScale = Math.min(useWindowDimensions().fontScale, 1.2);
+  const widening = Math.min(fontScale, 1.2);
   const { length } = useT()(figure);
   const Box = press.onPress ? Touchable : View;
   return (
@@ -48,7 +50,7 @@ export function Tile({ label, figure = '–', detail, icon, tone, ...press }: Pr
         styles.tile,
         {
           flexBasis: hasSidebar ? '22%' : '40%',
-          minWidth: (length >= LONG_FIGURE ? 240 : hasSidebar ? 200 : 150) * fontScale,
+          minWidth: (length >= LONG_FIGURE ? 240 : hasSidebar ? 200 : 150) * widening,
         },
       ]}
     >
