@@ -22,6 +22,8 @@ test('the chart’s cursor reads out a day and opens its documents, and the P&L 
   await app.see('Cash on hand');
   await page.goto('/finance?from=2026-03-01&to=2026-03-05');
 
+  await app.see('3 Mar');
+  await expect(page.locator('[aria-label=Loading]:visible')).toHaveCount(0);
   const tick = await page.getByText('3 Mar', { exact: true }).last().boundingBox();
   await page.mouse.move(tick.x + tick.width / 2, tick.y - 80, { steps: 5 });
   await app.see('3 Mar 2026');

@@ -18,6 +18,8 @@ async function openBoard(app, page, world) {
 test('a card is dragged by mouse, and a colleague’s move shows live', async ({ app, page, world }) => {
   await page.setViewportSize({ width: 1440, height: 900 });
   const { admin, id, lane, cardIn, stage } = await openBoard(app, page, world);
+  // The lanes take their width once the board has been measured.
+  await expect(lane('Lost')).toBeInViewport({ ratio: 0.9 });
   const target = await lane('Proposal').boundingBox();
   await cardIn('Lead').hover();
   await page.mouse.down();

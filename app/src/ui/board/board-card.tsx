@@ -1,6 +1,6 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Icon } from '../icon';
 import { radius, size, space, themed } from '../theme';
@@ -8,6 +8,8 @@ import { Touchable } from '../touchable';
 import type { Drag } from './use-drag';
 
 const LONG_PRESS_MS = 300;
+/** Hovering tells too, but the gesture learns of it a frame later, and a quick hand has pressed by then. */
+const usesMouse = Platform.OS === 'web' && !matchMedia('(pointer: coarse)').matches;
 
 export const useCardStyles = themed((colors) => ({
   card: { padding: space(3), borderRadius: radius.group, backgroundColor: colors.surface },
@@ -35,7 +37,7 @@ interface Props<Card> {
 /** A mouse drags it from anywhere. A finger must hold it or take its grip, since a plain swipe scrolls. */
 export function BoardCard<Card>({ card, drag, isMovable, onOpen, children }: Props<Card>) {
   const styles = useCardStyles();
-  const [hasMouse, setHasMouse] = useState(false);
+  const [hasMouse, setHasMouse] = useState(usesMouse);
   // In a browser, letting go after a drag also counts as a press.
   const wasDragged = useRef(false);
 
