@@ -87,3 +87,20 @@ test('the camera reads back a printed lot label', async ({ app, world, film, req
   await app.tap('Scan');
   await app.see('Lot Mẻ 7 · Expires 15 Mar 2068');
 });
+
+test('a scan that is answered after its screen was left opens nothing', async ({ app, page, world }) => {
+  const { admin } = await world.company();
+  const [{ code }] = (await admin.call('locations/list')).rows;
+  // Without a local copy, only the server can answer.
+  await page.route('**/offline/changes', () => {});
+  await world.signIn(app, admin);
+  await app.tap('More');
+  const held = new Promise((resolve) => void page.route('**/scan/resolve', resolve, { times: 1 }));
+  await app.scan('Trace a lot', code);
+  const request = await held;
+  await app.tap('Back');
+  await Promise.all([page.waitForResponse('**/scan/resolve'), request.continue()]);
+
+  await page.waitForTimeout(500);
+  await expect(page).toHaveURL(/more$/);
+});

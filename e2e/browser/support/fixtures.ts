@@ -7,6 +7,8 @@ import { World } from '../../world';
 import { barcodePicture, filmPicture } from './camera-film';
 import { chromiumPath } from './chromium';
 
+const NOTHING = { create: { width: 4, height: 3, channels: 3, background: 'grey' } };
+
 const containing = (text) => new RegExp(text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&').replaceAll(' ', '\\s'));
 
 export function browserDriver(page: Page, film = ''): Driver {
@@ -56,11 +58,19 @@ export const test = base.extend({
     async ({ browserName }, provide) => {
       const folder = mkdtempSync(join(tmpdir(), `erp-${browserName}-`));
       const film = join(folder, 'camera.y4m');
-      await filmPicture(film, { create: { width: 4, height: 3, channels: 3, background: 'grey' } });
+      await filmPicture(film, NOTHING);
       await provide(film);
       rmSync(folder, { recursive: true });
     },
     { scope: 'worker' },
+  ],
+  // A worker's tests share its camera, and a code left in front of it would be read by the next scanner that opens.
+  clearsCamera: [
+    async ({ film }, provide) => {
+      await provide();
+      await filmPicture(film, NOTHING);
+    },
+    { auto: true },
   ],
   launchOptions: [
     ({ film }, provide) =>

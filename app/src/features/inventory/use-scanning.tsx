@@ -32,20 +32,23 @@ export function useScanning(handlers: Handlers) {
   const client = useClient();
   const { mayCall } = useMember();
   const [unsettled, setUnsettled] = useState<Partial<Resolution> & { code?: string; problem?: Label }>({});
-  // An answer may come several scans later, and must act on the screen as it is by then.
-  const latest = useRef(handlers);
-  useEffect(() => void (latest.current = handlers));
+  // An answer may come several scans later, and must act on the screen as it is by then, or not at all if it is closed.
+  const latest = useRef<Handlers>(undefined);
+  useEffect(() => {
+    latest.current = handlers;
+    return () => void (latest.current = undefined);
+  });
 
   const choicesOf = ({ matches = [], locations = [] }: Partial<Resolution>) => [
     ...matches.map((match) => ({
       title: match.item.name,
       detail: joined(match.item.sku, match.lotNo || match.serialNo ? lotText(match) : null),
-      choose: () => latest.current.onMatch(match),
+      choose: () => latest.current?.onMatch(match),
     })),
     ...locations.map((location) => ({
       title: location.code,
       detail: location.warehouseName,
-      choose: () => latest.current.onLocation(location),
+      choose: () => latest.current?.onLocation(location),
     })),
   ];
 
